@@ -1,0 +1,23 @@
+import { openDatabaseAsync } from 'expo-sqlite';
+import type { SqlConnection, SqlValue } from '@/src/types/sql';
+
+export async function openConnection(name: string): Promise<SqlConnection> {
+  const database = await openDatabaseAsync(name);
+  // FULL syncs every commit, so an entry shown as saved survives a dead battery.
+  await database.execAsync(
+    'PRAGMA journal_mode = WAL; PRAGMA synchronous = FULL; PRAGMA cache_size = -32000',
+  );
+  return {
+    async query(sql, params) {
+      const statement = await database.prepareAsync(sql);
+      try {
+        const result = await statement.executeForRawResultAsync(params);
+        return (await result.getAllAsync()) as SqlValue[][];
+      } finally {
+        await statement.finalizeAsync();
+      }
+    },
+    exec: (sql) => database.execAsync(sql),
+    close: () => database.closeAsync(),
+  };
+}

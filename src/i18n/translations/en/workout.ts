@@ -1,0 +1,1 @@
+export const workout = { notFound: 'This workout no longer exists.' };

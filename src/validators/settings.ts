@@ -1,0 +1,43 @@
+import { z } from 'zod';
+
+const unknownNumber = z.number().nullable().catch(null);
+
+const barAndPlates = z.object({
+  bar: z.number(),
+  /** `pairs` is how many the user has of that weight for each side. */
+  plates: z.array(z.object({ weight: z.number(), pairs: z.number() })),
+});
+export type BarAndPlates = z.infer<typeof barAndPlates>;
+
+const gymSet = (bar: number, weights: number[]): BarAndPlates => ({
+  bar,
+  plates: weights.map((weight, index) => ({ weight, pairs: index === 0 ? 8 : 2 })),
+});
+
+/** Every setting with its default, which also stands in for a value that is absent. */
+export const settingsSchema = z.object({
+  disclaimerAccepted: z.boolean().catch(false),
+  language: z.enum(['system', 'en', 'de']).catch('system'),
+  units: z.enum(['kg', 'lb']).catch('kg'),
+
+  sex: z.enum(['male', 'female']).nullable().catch(null),
+  birthYear: unknownNumber,
+  heightCm: unknownNumber,
+  startWeightKg: unknownNumber,
+
+  effortScale: z.enum(['rpe', 'rir']).catch('rpe'),
+  defaultRestSec: z.number().catch(120),
+  platesKg: barAndPlates.catch(gymSet(20, [25, 20, 15, 10, 5, 2.5, 1.25])),
+  platesLb: barAndPlates.catch(gymSet(45, [45, 35, 25, 10, 5, 2.5])),
+
+  exerciseCatalogVersion: z.string().nullable().catch(null),
+  blsDownloaded: z.boolean().catch(false),
+  supplementReminders: z.boolean().catch(false),
+  healthRead: z.boolean().catch(false),
+  aiEnabled: z.boolean().catch(false),
+  aiProvider: z.enum(['none', 'ondevice', 'keyed']).catch('none'),
+  statsOptIn: z.boolean().catch(false),
+  installId: z.string().nullable().catch(null),
+});
+
+export type Settings = z.infer<typeof settingsSchema>;
