@@ -1,0 +1,10 @@
+// Stand-ins for what only a phone has. The database is real SQLite.
+import 'react-native-gesture-handler/jestSetup';
+
+jest.mock('@/services/device/sqlite', () => {
+  const Sqlite = jest.requireActual('better-sqlite3');
+  const { connectTo } = jest.requireActual('@/scripts/support/node-core');
+  return { openConnection: async () => connectTo(new Sqlite(':memory:')) };
+});
+jest.mock('@/services/device/ids', () => ({ randomId: jest.requireActual('node:crypto').randomUUID }));
+jest.mock('@notifee/react-native', () => jest.requireActual('@notifee/react-native/jest-mock'));

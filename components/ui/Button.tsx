@@ -1,0 +1,72 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import Animated, { useAnimatedStyle, useSharedValue, withSpring } from 'react-native-reanimated';
+import type { Tone } from '@/constants/colors';
+import { Icon, type Glyph } from './Icon';
+import { Text, type TextVariant } from './Text';
+import { Touchable } from './Touchable';
+
+const variants = {
+  primary: { box: 'bg-primary', tone: 'onLight' },
+  success: { box: 'bg-success', tone: 'onLight' },
+  danger: { box: 'bg-danger', tone: 'onDark' },
+  secondary: { box: 'border-2 border-secondary-text/20 bg-page', tone: 'secondary' },
+  tinted: { box: 'border-2 border-primary/30 bg-primary/10', tone: 'primary' },
+  ghost: { box: '', tone: 'muted' },
+} satisfies Record<string, { box: string; tone: Tone }>;
+
+const sizes = {
+  small: { box: 'px-4 py-1', text: 'label' },
+  medium: { box: 'px-5 py-[13px]', text: 'action' },
+  large: { box: 'px-6 py-[18px]', text: 'bigAction' },
+} satisfies Record<string, { box: string; text: TextVariant }>;
+
+const SPRING = { damping: 10, stiffness: 300, mass: 1 };
+
+export interface ButtonProps {
+  title: string;
+  /** For screen readers, where the title alone is unclear. */
+  label?: string;
+  onPress: () => unknown;
+  variant?: keyof typeof variants;
+  size?: keyof typeof sizes;
+  icon?: Glyph;
+  disabled?: boolean;
+  /** Places the button; it does not restyle it. */
+  className?: string;
+}
+
+export function Button({
+  title,
+  label = title,
+  onPress,
+  variant = 'primary',
+  size = 'medium',
+  icon,
+  disabled,
+  className,
+}: ButtonProps): ReactElement {
+  const scale = useSharedValue(1);
+  const springing = useAnimatedStyle(() => ({ transform: [{ scale: scale.get() }] }));
+  const { box, tone } = variants[variant];
+  return (
+    <View className={className}>
+      <Animated.View style={springing}>
+        <Touchable
+          label={label}
+          onPress={onPress}
+          disabled={disabled}
+          haptic={variant === 'danger' ? 'warning' : 'press'}
+          onPressIn={() => scale.set(withSpring(0.96, SPRING))}
+          onPressOut={() => scale.set(withSpring(1, SPRING))}
+          className={`flex-row items-center justify-center gap-2 rounded-2xl ${box} ${sizes[size].box}`}
+        >
+          {icon && <Icon glyph={icon} tone={tone} size={18} />}
+          <Text variant={sizes[size].text} tone={tone} className="shrink text-center">
+            {title}
+          </Text>
+        </Touchable>
+      </Animated.View>
+    </View>
+  );
+}

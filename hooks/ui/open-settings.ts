@@ -1,0 +1,4 @@
+import { openSystemSettings } from '@/services/device/system-settings';
+import { showError } from './use-toast';
+
+export const openSettings = (): Promise<void> => openSystemSettings().catch(showError);

@@ -1,0 +1,26 @@
+import { useNavigation } from 'expo-router';
+import { usePreventRemove } from 'expo-router/react-navigation';
+import { useRef } from 'react';
+import { i18n } from '@/src/i18n/i18n';
+import { askToConfirm } from './use-dialog';
+
+export const askToDiscard = (): Promise<boolean> =>
+  askToConfirm({
+    title: i18n.t('common.unsaved.title'),
+    message: i18n.t('common.unsaved.message'),
+    confirmLabel: i18n.t('common.unsaved.discard'),
+    cancelLabel: i18n.t('common.unsaved.keep'),
+    destructive: true,
+  });
+
+/** Asks before a screen with unsaved changes is left. Call the returned function once they are saved. */
+export function useUnsavedGuard(dirty: boolean): () => void {
+  const navigation = useNavigation();
+  const released = useRef(false);
+  usePreventRemove(dirty, async ({ data }) => {
+    if (released.current || (await askToDiscard())) navigation.dispatch(data.action);
+  });
+  return () => {
+    released.current = true;
+  };
+}
