@@ -19,4 +19,9 @@ export const exercises = sqliteTable('exercises', {
   stepLb: real(),
   suggestsProgression: integer({ mode: 'boolean' }).notNull().default(true),
   archived: integer({ mode: 'boolean' }).notNull().default(false),
+  /** Other names that a search finds it by. */
+  aliases: text({ mode: 'json' }).$type<string[]>().notNull().default([]),
+  instructions: text(),
+  /** Its id in OpenExerciseDB, once that has been downloaded. */
+  externalId: text(),
 });
