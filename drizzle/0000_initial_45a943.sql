@@ -78,7 +78,10 @@ CREATE TABLE `exercises` (
 	`step_kg` real,
 	`step_lb` real,
 	`suggests_progression` integer DEFAULT true NOT NULL,
-	`archived` integer DEFAULT false NOT NULL
+	`archived` integer DEFAULT false NOT NULL,
+	`aliases` text DEFAULT '[]' NOT NULL,
+	`instructions` text,
+	`external_id` text
 );
 --> statement-breakpoint
 CREATE TABLE `foods` (
@@ -129,6 +132,24 @@ CREATE TABLE `vitals` (
 );
 --> statement-breakpoint
 CREATE UNIQUE INDEX `vitals_one_per_day` ON `vitals` (`kind`,`date`,`source`);--> statement-breakpoint
+CREATE TABLE `plan_routines` (
+	`plan_id` text NOT NULL,
+	`position` integer NOT NULL,
+	`routine_id` text NOT NULL,
+	PRIMARY KEY(`plan_id`, `routine_id`),
+	FOREIGN KEY (`plan_id`) REFERENCES `plans`(`id`) ON UPDATE no action ON DELETE cascade,
+	FOREIGN KEY (`routine_id`) REFERENCES `routines`(`id`) ON UPDATE no action ON DELETE cascade
+);
+--> statement-breakpoint
+CREATE INDEX `plan_routines_by_routine` ON `plan_routines` (`routine_id`);--> statement-breakpoint
+CREATE TABLE `plans` (
+	`id` text PRIMARY KEY NOT NULL,
+	`name` text NOT NULL,
+	`active` integer NOT NULL,
+	`created_at` integer NOT NULL
+);
+--> statement-breakpoint
+CREATE UNIQUE INDEX `plans_one_active` ON `plans` (`active`) WHERE active = 1;--> statement-breakpoint
 CREATE TABLE `routine_items` (
 	`routine_id` text NOT NULL,
 	`position` integer NOT NULL,
