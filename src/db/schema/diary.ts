@@ -1,4 +1,5 @@
 import { index, integer, real, sqliteTable, text } from 'drizzle-orm/sqlite-core';
+import type { Quantity } from '@/src/types/diary';
 import type { Meal, Micros } from '@/src/types/nutrition';
 import { foods } from './foods';
 
@@ -40,6 +41,7 @@ export const foodEntries = sqliteTable(
     name: text().notNull(),
     grams: real(),
     servings: real(),
+    portion: text({ mode: 'json' }).$type<Quantity>(),
     kcal: real(),
     protein: real(),
     carbs: real(),
@@ -50,10 +52,16 @@ export const foodEntries = sqliteTable(
   },
   (table) => [
     index('food_entries_by_date').on(table.date, table.kcal),
-    index('food_entries_by_food').on(table.foodId),
-    index('food_entries_by_recipe').on(table.recipeId),
+    index('food_entries_by_food').on(table.foodId, table.createdAt),
+    index('food_entries_by_recipe').on(table.recipeId, table.createdAt),
   ],
 );
+
+export const favouriteFoods = sqliteTable('favourite_foods', {
+  foodId: text()
+    .primaryKey()
+    .references(() => foods.id, { onDelete: 'cascade' }),
+});
 
 /** A row holds from its date until the next row's. */
 export const nutritionTargets = sqliteTable('nutrition_targets', {
