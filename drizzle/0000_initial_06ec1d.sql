@@ -12,6 +12,11 @@ CREATE TABLE `weigh_ins` (
 );
 --> statement-breakpoint
 CREATE INDEX `weigh_ins_by_date` ON `weigh_ins` (`date`,`recorded_at`,`weight_kg`);--> statement-breakpoint
+CREATE TABLE `favourite_foods` (
+	`food_id` text PRIMARY KEY NOT NULL,
+	FOREIGN KEY (`food_id`) REFERENCES `foods`(`id`) ON UPDATE no action ON DELETE cascade
+);
+--> statement-breakpoint
 CREATE TABLE `food_entries` (
 	`id` text PRIMARY KEY NOT NULL,
 	`date` text NOT NULL,
@@ -21,6 +26,7 @@ CREATE TABLE `food_entries` (
 	`name` text NOT NULL,
 	`grams` real,
 	`servings` real,
+	`portion` text,
 	`kcal` real,
 	`protein` real,
 	`carbs` real,
@@ -33,8 +39,8 @@ CREATE TABLE `food_entries` (
 );
 --> statement-breakpoint
 CREATE INDEX `food_entries_by_date` ON `food_entries` (`date`,`kcal`);--> statement-breakpoint
-CREATE INDEX `food_entries_by_food` ON `food_entries` (`food_id`);--> statement-breakpoint
-CREATE INDEX `food_entries_by_recipe` ON `food_entries` (`recipe_id`);--> statement-breakpoint
+CREATE INDEX `food_entries_by_food` ON `food_entries` (`food_id`,`created_at`);--> statement-breakpoint
+CREATE INDEX `food_entries_by_recipe` ON `food_entries` (`recipe_id`,`created_at`);--> statement-breakpoint
 CREATE TABLE `nutrition_targets` (
 	`from_date` text PRIMARY KEY NOT NULL,
 	`kcal` real NOT NULL,
