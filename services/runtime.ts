@@ -1,8 +1,12 @@
 import { createDatabase } from '@/src/db/client';
 import { migrate } from '@/src/db/migrate';
+import type { Files } from '@/src/types/files';
+import type { Images } from '@/src/types/images';
 import type { Notifications } from '@/src/types/notifications';
 import type { Core } from './core';
+import { files } from './device/files';
 import { randomId } from './device/ids';
+import { images } from './device/images';
 import { notifications } from './device/notifications';
 import { claimDatabase } from './device/single-instance';
 import { openConnection } from './device/sqlite';
@@ -10,6 +14,8 @@ import { installExerciseCatalog } from './training/exercise-catalog';
 
 export interface Runtime extends Core {
   notifications: Notifications;
+  files: Files;
+  images: Images;
 }
 
 const DATABASE_NAME = 'gym-log.db';
@@ -28,6 +34,8 @@ export async function startRuntime(): Promise<Runtime> {
       clock: { now: () => Date.now() },
       newId: randomId,
       notifications,
+      files,
+      images,
     };
     await installExerciseCatalog(started);
     return (runtime = started);

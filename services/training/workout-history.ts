@@ -1,0 +1,97 @@
+import { and, count, desc, eq, gte, lt, ne, sql } from 'drizzle-orm';
+import { isOneOf } from '@/src/db/bulk';
+import type { Tx } from '@/src/db/client';
+import { exercises } from '@/src/db/schema/exercises';
+import { liftResults, sessionExercises, sessions } from '@/src/db/schema/workouts';
+import type { LocalDate } from '@/src/types/core';
+import type { WorkoutOverview } from '@/src/types/history';
+import { groupBy, sumBy } from '@/src/utils/collections';
+import { addMonths } from '@/src/utils/local-day';
+
+// Written as "not active" so that SQLite walks the date index and stops at the end of the page.
+const isFinished = ne(sessions.status, 'active');
+
+export interface HistoryPage {
+  from?: LocalDate;
+  /** The first day that is left out. */
+  before?: LocalDate;
+  limit: number;
+  offset?: number;
+}
+
+/** Finished workouts, newest first. */
+export async function readOverviews(
+  tx: Tx,
+  { from, before, limit, offset = 0 }: HistoryPage,
+): Promise<WorkoutOverview[]> {
+  const page = await tx
+    .select()
+    .from(sessions)
+    .where(
+      and(
+        isFinished,
+        from ? gte(sessions.date, from) : undefined,
+        before ? lt(sessions.date, before) : undefined,
+      ),
+    )
+    .orderBy(desc(sessions.date), desc(sessions.startedAt))
+    .limit(limit)
+    .offset(offset);
+  if (page.length === 0) return [];
+  const rows = await tx
+    .select({
+      sessionId: sessionExercises.sessionId,
+      exercise: { id: exercises.id, name: exercises.name, nameDe: exercises.nameDe },
+      volumeKg: liftResults.volumeKg,
+      workSets: liftResults.workSets,
+    })
+    .from(sessionExercises)
+    .innerJoin(exercises, eq(exercises.id, sessionExercises.exerciseId))
+    .leftJoin(
+      liftResults,
+      and(eq(liftResults.sessionId, sessionExercises.sessionId), eq(liftResults.exerciseId, exercises.id)),
+    )
+    .where(
+      isOneOf(
+        sessionExercises.sessionId,
+        page.map(({ id }) => id),
+      ),
+    )
+    // An exercise that was done twice in a workout has one result.
+    .groupBy(sessionExercises.sessionId, sessionExercises.exerciseId)
+    .orderBy(sql`min(${sessionExercises.position})`);
+  const results = groupBy(rows, (row) => row.sessionId);
+  return page.map((workout) => {
+    const own = results.get(workout.id) ?? [];
+    return {
+      ...workout,
+      exercises: own.map((row) => row.exercise),
+      volumeKg: sumBy(own, (row) => row.volumeKg ?? 0),
+      workSets: sumBy(own, (row) => row.workSets ?? 0),
+    };
+  });
+}
+
+/** The days of a month that have finished workouts. */
+export const readTrainedDays = (tx: Tx, month: LocalDate): Promise<{ date: LocalDate; workouts: number }[]> =>
+  tx
+    .select({ date: sessions.date, workouts: count() })
+    .from(sessions)
+    .where(and(isFinished, gte(sessions.date, month), lt(sessions.date, addMonths(month, 1))))
+    .groupBy(sessions.date);
+
+export interface TrainedYear {
+  lastDate: LocalDate;
+  workouts: number;
+}
+
+/** Newest first. */
+export function readTrainedYears(tx: Tx): Promise<TrainedYear[]> {
+  const year = sql`substr(${sessions.date}, 1, 4)`;
+  return tx
+    .select({ lastDate: sql<LocalDate>`max(${sessions.date})`, workouts: count() })
+    .from(sessions)
+    .where(isFinished)
+    .groupBy(year)
+    .orderBy(desc(year));
+}

@@ -1,0 +1,30 @@
+import type { Lift, RoutineItem, Workout, WorkoutSet } from '@/src/types/training';
+
+const DEFAULT_REPS = '8-12';
+
+/** A routine counts neither warm-ups nor drops. */
+const isPlanned = ({ type }: WorkoutSet): boolean => type === 'working' || type === 'failure';
+
+function repRangeOf(sets: readonly WorkoutSet[]): string {
+  const reps = sets.flatMap((set) => (set.reps ? [set.reps] : []));
+  if (reps.length === 0) return DEFAULT_REPS;
+  const [fewest, most] = [Math.min(...reps), Math.max(...reps)];
+  return fewest === most ? String(most) : `${fewest}-${most}`;
+}
+
+function itemFrom({ exerciseId, targetReps, restSec, supersetGroup, sets }: Lift): RoutineItem {
+  const planned = sets.filter(isPlanned);
+  return {
+    exerciseId,
+    targetSets: Math.max(1, planned.length),
+    targetReps: targetReps ?? repRangeOf(planned),
+    restSec,
+    supersetGroup,
+    // A lift's note is about that day.
+    note: null,
+  };
+}
+
+/** The routine that would lead to this workout again. */
+export const routineItemsFrom = (workout: Pick<Workout, 'lifts'>): RoutineItem[] =>
+  workout.lifts.map(itemFrom);
