@@ -1,7 +1,17 @@
+CREATE TABLE `check_ins` (
+	`date` text PRIMARY KEY NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE `day_marks` (
+	`date` text PRIMARY KEY NOT NULL,
+	`complete` integer NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE `tdee_states` (
 	`date` text PRIMARY KEY NOT NULL,
 	`estimate_kcal` real NOT NULL,
-	`variance` real NOT NULL
+	`variance` real NOT NULL,
+	`updates` integer NOT NULL
 );
 --> statement-breakpoint
 CREATE TABLE `weigh_ins` (
@@ -12,6 +22,21 @@ CREATE TABLE `weigh_ins` (
 );
 --> statement-breakpoint
 CREATE INDEX `weigh_ins_by_date` ON `weigh_ins` (`date`,`recorded_at`,`weight_kg`);--> statement-breakpoint
+CREATE TABLE `weight_goals` (
+	`from_date` text PRIMARY KEY NOT NULL,
+	`kind` text NOT NULL,
+	`kg_per_week` real NOT NULL,
+	`target_kg` real
+);
+--> statement-breakpoint
+CREATE TABLE `weight_trend` (
+	`date` text PRIMARY KEY NOT NULL,
+	`weight_kg` real NOT NULL,
+	`trend_kg` real NOT NULL,
+	`started_on` text NOT NULL,
+	`count` integer NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE `favourite_foods` (
 	`food_id` text PRIMARY KEY NOT NULL,
 	FOREIGN KEY (`food_id`) REFERENCES `foods`(`id`) ON UPDATE no action ON DELETE cascade
