@@ -4,17 +4,14 @@ import type { Tx } from '@/src/db/client';
 import { exercises } from '@/src/db/schema/exercises';
 import { liftResults, sessionExercises, sessions } from '@/src/db/schema/workouts';
 import type { LocalDate } from '@/src/types/core';
-import type { WorkoutOverview } from '@/src/types/history';
+import type { DateSpan, TrainedDay, TrainedYear, WorkoutOverview } from '@/src/types/history';
 import { groupBy, sumBy } from '@/src/utils/collections';
 import { addMonths } from '@/src/utils/local-day';
 
-// Written as "not active" so that SQLite walks the date index and stops at the end of the page.
-const isFinished = ne(sessions.status, 'active');
+// Written as "not active" so that SQLite searches by date or exercise, not through every finished workout.
+export const isFinished = ne(sessions.status, 'active');
 
-export interface HistoryPage {
-  from?: LocalDate;
-  /** The first day that is left out. */
-  before?: LocalDate;
+interface HistoryPage extends DateSpan {
   limit: number;
   offset?: number;
 }
@@ -73,17 +70,12 @@ export async function readOverviews(
 }
 
 /** The days of a month that have finished workouts. */
-export const readTrainedDays = (tx: Tx, month: LocalDate): Promise<{ date: LocalDate; workouts: number }[]> =>
+export const readTrainedDays = (tx: Tx, month: LocalDate): Promise<TrainedDay[]> =>
   tx
     .select({ date: sessions.date, workouts: count() })
     .from(sessions)
     .where(and(isFinished, gte(sessions.date, month), lt(sessions.date, addMonths(month, 1))))
     .groupBy(sessions.date);
-
-export interface TrainedYear {
-  lastDate: LocalDate;
-  workouts: number;
-}
 
 /** Newest first. */
 export function readTrainedYears(tx: Tx): Promise<TrainedYear[]> {
