@@ -70,3 +70,20 @@ export interface Food {
   typicalValues: boolean;
   archived: boolean;
 }
+
+export type FoodHit = { kind: 'food'; food: Food } | { kind: 'recipe'; id: string; name: string };
+
+/** A row of `assets/foods.json`. What search does not need stays packed in text until the food is shown. */
+export type BundledRow = [
+  id: string,
+  name: string,
+  nameDe: string,
+  /** Separated by `|`. */
+  otherNames: string,
+  keywords: string,
+  boost: number,
+  /** kcal, protein, carbs, fat, then `MICRO_KEYS`, separated by commas. Empty is unknown. */
+  values: string,
+  /** `name=grams`, separated by `|`. */
+  portions: string,
+];
