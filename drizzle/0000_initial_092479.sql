@@ -135,17 +135,43 @@ CREATE TABLE `foods` (
 --> statement-breakpoint
 CREATE INDEX `foods_by_barcode` ON `foods` (`barcode`);--> statement-breakpoint
 CREATE INDEX `foods_by_source` ON `foods` (`source`);--> statement-breakpoint
+CREATE TABLE `drink_settings` (
+	`kind` text NOT NULL,
+	`from_date` text NOT NULL,
+	`target` real,
+	`quick_amounts` text NOT NULL,
+	PRIMARY KEY(`kind`, `from_date`)
+);
+--> statement-breakpoint
 CREATE TABLE `intake_entries` (
 	`id` text PRIMARY KEY NOT NULL,
 	`date` text NOT NULL,
 	`kind` text NOT NULL,
+	`supplement_id` text,
 	`supplement_name` text,
 	`amount` real NOT NULL,
 	`unit` text NOT NULL,
+	`minute` integer,
 	`created_at` integer NOT NULL
 );
 --> statement-breakpoint
 CREATE INDEX `intake_entries_by_date` ON `intake_entries` (`date`);--> statement-breakpoint
+CREATE INDEX `intake_entries_by_supplement` ON `intake_entries` (`supplement_id`,`date`);--> statement-breakpoint
+CREATE TABLE `supplement_plans` (
+	`supplement_id` text NOT NULL,
+	`from_date` text NOT NULL,
+	`name` text,
+	`dose` real NOT NULL,
+	`unit` text NOT NULL,
+	`minute` integer NOT NULL,
+	`schedule` text NOT NULL,
+	`weekdays` text NOT NULL,
+	`target_kind` text NOT NULL,
+	`target` real,
+	`archived` integer NOT NULL,
+	PRIMARY KEY(`supplement_id`, `from_date`)
+);
+--> statement-breakpoint
 CREATE TABLE `measurements` (
 	`id` text PRIMARY KEY NOT NULL,
 	`date` text NOT NULL,
