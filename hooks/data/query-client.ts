@@ -1,4 +1,4 @@
-import { QueryClient } from '@tanstack/react-query';
+import { notifyManager, QueryClient } from '@tanstack/react-query';
 
 /** What a query reads and an action changes. */
 export type Topic =
@@ -7,6 +7,7 @@ export type Topic =
   | 'routines'
   | 'workouts'
   | 'activeWorkout'
+  | 'activeSets'
   | 'photos'
   | 'foods'
   | 'recipes'
@@ -25,6 +26,9 @@ declare module '@tanstack/react-query' {
     queryMeta: { reads: readonly Topic[] };
   }
 }
+
+// The default timer would put a frame between a commit and the screen that shows it.
+notifyManager.setScheduler(queueMicrotask);
 
 export const queryClient = new QueryClient({
   defaultOptions: {

@@ -55,3 +55,8 @@ export async function readActiveWorkoutId(tx: Tx): Promise<string | null> {
   const row = await tx.select({ id: sessions.id }).from(sessions).where(eq(sessions.status, 'active')).get();
   return row?.id ?? null;
 }
+
+export async function readActiveWorkout(tx: Tx): Promise<Workout | null> {
+  const id = await readActiveWorkoutId(tx);
+  return id === null ? null : readWorkout(tx, id);
+}

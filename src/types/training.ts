@@ -124,3 +124,10 @@ export type RecordKind = (typeof RECORD_KINDS)[number];
 
 /** The best value of each kind; null where the kind does not apply or nothing was logged. */
 export type Bests = Record<RecordKind, number | null>;
+
+/** A barbell and its plates, all in one unit. */
+export interface BarAndPlates {
+  bar: number;
+  /** `pairs` is how many of that weight the user has for each side. */
+  plates: { weight: number; pairs: number }[];
+}

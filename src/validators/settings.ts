@@ -1,13 +1,12 @@
 import { z } from 'zod';
+import type { BarAndPlates } from '@/src/types/training';
 
 const unknownNumber = z.number().nullable().catch(null);
 
 const barAndPlates = z.object({
   bar: z.number(),
-  /** `pairs` is how many the user has of that weight for each side. */
   plates: z.array(z.object({ weight: z.number(), pairs: z.number() })),
 });
-export type BarAndPlates = z.infer<typeof barAndPlates>;
 
 const gymSet = (bar: number, weights: number[]): BarAndPlates => ({
   bar,
