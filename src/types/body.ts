@@ -44,3 +44,31 @@ export interface Goal {
   kgPerWeek: number;
   targetKg: number | null;
 }
+
+export interface ListedWeighIn extends WeighIn {
+  /** What the trend makes of it: only a day's first counts, and not a likely typo. */
+  use: 'counted' | 'typo' | 'later';
+  trendKg: number | null;
+}
+
+export interface Pace {
+  kgPerWeek: number;
+  /** Down at least 0.25% a week over three full weeks. */
+  cutting: boolean;
+}
+
+/** Where the weight stands on a date. */
+export interface WeightStatus {
+  /** The latest day with weigh-ins, up to the date. */
+  latest: WeighIn[];
+  trend: TrendPoint | null;
+  pace: Pace | null;
+}
+
+export interface WeightHistory extends WeightStatus {
+  points: TrendPoint[];
+  goal: Goal | null;
+}
+
+export type Maintenance =
+  { status: 'estimating'; days: number } | { status: 'ready'; current: TdeeState; history: TdeeState[] };

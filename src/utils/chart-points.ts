@@ -1,3 +1,18 @@
+import type { LocalDate } from '@/src/types/core';
+import { addDays, daysBetween } from './local-day';
+
+/** More than a phone's chart can tell apart would only slow it. */
+export const MAX_CHART_POINTS = 92;
+
+/** The dates that a chart of the span can show, evenly spread, with both ends among them. */
+export function chartDates(from: LocalDate, to: LocalDate): LocalDate[] {
+  const days = daysBetween(from, to);
+  const count = Math.min(days + 1, MAX_CHART_POINTS);
+  return Array.from({ length: count }, (_, index) =>
+    addDays(from, Math.round((index * days) / (count - 1 || 1))),
+  );
+}
+
 /** At most `limit` points, evenly picked, with the first and the last among them. */
 export function thinOut<T>(points: readonly T[], limit: number): T[] {
   if (points.length <= limit) return [...points];

@@ -1,8 +1,9 @@
-import type { FoodLog, TdeeState, TrendPoint } from '@/src/types/body';
+import type { DayWeight, FoodLog, TdeeState, TrendPoint } from '@/src/types/body';
 import type { LocalDate, Profile } from '@/src/types/core';
 import { dateOfDayNumber, dayNumber, daysBetween } from '../local-day';
 import { mean } from './averages';
 import { initialMaintenance } from './resting-energy';
+import { smooth, withoutTypos } from './trend';
 import { intakeJudge, usableKcal } from './usable-intake';
 
 export const KCAL_PER_KG = 7700;
@@ -72,4 +73,21 @@ export function runFilter(
     intake.push(usableKcal(judge(date)));
   }
   return states;
+}
+
+export interface BodyHistory {
+  profile: Profile;
+  firstDay: LocalDate;
+  weights: DayWeight[];
+  food: FoodLog;
+}
+
+/** Every day's state, with no cache. What the app shows always equals this. */
+export function replayMaintenance(
+  { profile, firstDay, weights, food }: BodyHistory,
+  today: LocalDate,
+): TdeeState[] {
+  const points = smooth(withoutTypos(weights));
+  const start = startingState(profile, firstDay, points[0]?.weightKg ?? null);
+  return [start, ...runFilter(start, points, food, today)];
 }

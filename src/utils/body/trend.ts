@@ -1,4 +1,4 @@
-import type { DayWeight, TrendPoint } from '@/src/types/body';
+import type { DayWeight, Pace, TrendPoint } from '@/src/types/body';
 import type { LocalDate } from '@/src/types/core';
 import { daysBetween } from '../local-day';
 import { clamp } from '../units';
@@ -15,8 +15,12 @@ export const RATE_DAYS = 21;
 const FEWEST_RATE_DAYS = 7;
 const CUT_SHARE_PER_WEEK = 0.0025;
 
-export const isFarFrom = (weightKg: number, usualKg: number): boolean =>
+const isFarFrom = (weightKg: number, usualKg: number): boolean =>
   Math.abs(weightKg - usualKg) > TYPO_SHARE * usualKg;
+
+/** Worth a question before saving: far from every weight that is known, if any is. */
+export const looksMistyped = (weightKg: number, knownKg: readonly number[]): boolean =>
+  knownKg.length > 0 && knownKg.every((usualKg) => isFarFrom(weightKg, usualKg));
 
 /** Drops each weight that lies far from the median of the five around it. */
 export function withoutTypos(days: readonly DayWeight[]): DayWeight[] {
@@ -47,12 +51,6 @@ function nextPoint(previous: TrendPoint | undefined, day: DayWeight): TrendPoint
 export function smooth(accepted: readonly DayWeight[], from?: TrendPoint): TrendPoint[] {
   let point = from;
   return accepted.map((day) => (point = nextPoint(point, day)));
-}
-
-export interface Pace {
-  kgPerWeek: number;
-  /** Down at least 0.25% a week over three full weeks. */
-  cutting: boolean;
 }
 
 /**

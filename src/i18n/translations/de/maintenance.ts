@@ -1,4 +1,69 @@
 import type { Translation } from '@/src/types/translation';
 import type { maintenance as english } from '../en/maintenance';
 
-export const maintenance: Translation<typeof english> = {};
+export const maintenance: Translation<typeof english> = {
+  title: 'Erhaltungskalorien',
+  summary: 'Dein Verbrauch, aus Gewicht und Essen',
+  estimating: 'Wird geschätzt',
+  progress: '{{days}} von {{needed}} Tagen',
+  needs: 'Die Schätzung braucht {{needed}} Tage mit Gewicht und erfasstem Essen, auch mit Lücken.',
+  perDay: 'kcal pro Tag',
+  range: 'Wahrscheinlich {{low}} bis {{high}}',
+  chart: 'Die Schätzung (TDEE) mit wahrscheinlichem Bereich: {{change}} kcal seit {{date}}.',
+  chartOfOne: 'Die Schätzung (TDEE) mit wahrscheinlichem Bereich, ab heute.',
+  method:
+    'Jeden Tag wird dein Essen der letzten Woche mit der Änderung deines Trendgewichts verglichen. Heutiges Essen zählt ab morgen, und Änderungen an früheren Tagen korrigieren die Schätzung.',
+  recentDays: 'Tage, die zählen',
+  earlierDays: 'Frühere Tage zeigen',
+  fast: {
+    title: 'Diesen Tag mit 0 kcal zählen?',
+    message: 'An diesem Tag ist nichts erfasst. Zähle ihn nur, wenn du nichts gegessen hast.',
+    confirm: 'Als Fastentag zählen',
+  },
+  status: {
+    open: 'läuft noch',
+    empty: 'nichts erfasst',
+    logged: 'zählt',
+    halfLogged: 'wirkt halb erfasst, zählt nicht',
+    markedComplete: 'als vollständig markiert',
+    markedIncomplete: 'als unvollständig markiert, zählt nicht',
+  },
+  day: {
+    open: 'Zählt zum Verbrauch, sobald der Tag vorbei ist.',
+    logged: 'Zählt zur Verbrauchsschätzung.',
+    halfLogged: 'Wirkt halb erfasst und zählt nicht zum Verbrauch.',
+    markedComplete: 'Als vollständig markiert: zählt zum Verbrauch.',
+    markedIncomplete: 'Als unvollständig markiert: zählt nicht zum Verbrauch.',
+    markComplete: 'Ist vollständig',
+    markIncomplete: 'Ist unvollständig',
+    unmark: 'Aufheben',
+  },
+  checkIn: {
+    title: 'Wochen-Check',
+    summary: 'Tagesziele aus Schätzung und Ziel',
+    due: 'Dein Wochen-Check ist bereit.',
+    review: 'Ansehen',
+    needsWeighIn: 'Erst wiegen',
+    needsWeighInWhy: 'Ein Vorschlag braucht eine Messung aus den letzten zwei Wochen.',
+    proposed: 'Vorschlag',
+    now: 'bisher {{value}}',
+    macros: { protein: 'Protein', carbs: 'Kohlenh.', fat: 'Fett' },
+    arithmetic: 'So wird gerechnet',
+    estimate: 'Geschätzter Verbrauch',
+    forGoal: 'Für dein Ziel',
+    forGoalSum: '{{rate}} × {{energy}} kcal pro {{unit}} ÷ 7',
+    raised: 'Auf den Ruheumsatz angehoben',
+    raisedWhy: 'Nie weniger als {{kcal}}',
+    total: 'Tagesziel',
+    split:
+      'Protein folgt deinem Trendgewicht von {{weight}}, Fett liefert ein Viertel der Energie, Kohlenhydrate den Rest.',
+    reason: {
+      noGoal: 'Du hast kein Ziel, daher hält der Vorschlag dein Gewicht.',
+      reached: 'Dein Trend ist am Ziel, daher hält der Vorschlag dein Gewicht.',
+      capped: 'Dein Ziel ist schneller als 1 % deines Gewichts pro Woche, daher gilt hier 1 %.',
+    },
+    accept: 'Ab heute nutzen',
+    keep: 'Tagesziele behalten',
+    accepted: 'Tagesziele ab heute geändert',
+  },
+};
