@@ -91,3 +91,11 @@ export interface Reminder {
   minute: number;
   plans: SupplementPlan[];
 }
+
+export interface SupplementMonth {
+  month: LocalDate;
+  statuses: Record<LocalDate, DoseStatus>;
+  inMonth: Adherence;
+  /** The 30 days that end today. */
+  recent: Adherence;
+}

@@ -43,7 +43,7 @@ export function ChecklistRow({ date, item }: { date: LocalDate; item: ChecklistI
   const toggle = (): Promise<unknown> =>
     taken ? removeEntries(entries, name) : tickDoses(date, plan.supplementId);
   return (
-    <View className="flex-row items-center border-t border-border pr-1">
+    <View className="flex-row items-center pr-1">
       <View className={`w-[4px] self-stretch ${taken ? 'bg-success' : due ? 'bg-primary' : 'bg-border'}`} />
       <Touchable
         label={`${name}, ${subtitle}`}

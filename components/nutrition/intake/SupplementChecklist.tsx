@@ -103,7 +103,10 @@ export function SupplementChecklist({
       {unfolded && (
         <>
           {items.map((item) => (
-            <ChecklistRow key={item.plan.supplementId} date={date} item={item} />
+            <View key={item.plan.supplementId}>
+              <Divider />
+              <ChecklistRow date={date} item={item} />
+            </View>
           ))}
           <Divider />
           <TextButton icon={Pill} title={t('intake.manage')} onPress={manage} />
