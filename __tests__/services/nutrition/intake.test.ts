@@ -1,3 +1,4 @@
+import { runInThisContext } from 'node:vm';
 import { breakWrites, recordingNotifications, testCore, type TestCore } from '@/__tests__/support/core';
 import { aCoffee, aSupplement } from '@/__tests__/support/intake';
 import { saveDrinkSettings } from '@/services/nutrition/intake/drink-settings';
@@ -228,6 +229,29 @@ describe('reminders', () => {
     await deleteEntries(core, rest);
     await sync();
     expect(pendingOn(WED)).toEqual(['B']);
+  });
+
+  test('keep their wall-clock time across a clock change and in a new zone', async () => {
+    // Jest hands tests a copy of `process`, and only the real one can change the zone.
+    const { env } = runInThisContext('process');
+    const home = Intl.DateTimeFormat().resolvedOptions().timeZone;
+    const nextTwo = () =>
+      [...phone.scheduled.values()]
+        .map(({ at }) => new Date(at).toISOString())
+        .sort()
+        .slice(0, 2);
+    try {
+      env.TZ = 'Europe/Berlin';
+      goTo('2024-03-30');
+      await saveSupplement(core, aSupplement());
+      await sync();
+      expect(nextTwo()).toEqual(['2024-03-30T17:00:00.000Z', '2024-03-31T16:00:00.000Z']);
+      env.TZ = 'America/New_York';
+      await sync();
+      expect(nextTwo()).toEqual(['2024-03-30T22:00:00.000Z', '2024-03-31T22:00:00.000Z']);
+    } finally {
+      env.TZ = home;
+    }
   });
 
   test('leave room for the rest timer, and touch only what differs', async () => {

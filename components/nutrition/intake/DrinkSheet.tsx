@@ -28,28 +28,28 @@ export function DrinkSheet({ date, drink, onLog, onClose }: DrinkSheetProps): Re
   const { kind } = drink;
   const { unit, targetKind } = DRINKS[kind];
   const name = t(`intake.${kind}`);
-  const summary = (
-    <>
-      <DayTotal total={Math.round(drink.total)} unit={unit} target={drink.target} targetKind={targetKind} />
-      <View className="flex-row gap-2">
-        {drink.quickAmounts.map((amount) => (
-          <Button
-            key={amount}
-            title={format.signed(amount)}
-            label={t('intake.addAmount', { name, amount: text.amount(amount, unit) })}
-            variant="tinted"
-            onPress={() => onLog(amount)}
-            className="grow"
-          />
-        ))}
-      </View>
-    </>
+  const quickAdd = (
+    <View className="flex-row gap-2">
+      {drink.quickAmounts.map((amount) => (
+        <Button
+          key={amount}
+          title={format.signed(amount)}
+          label={t('intake.addAmount', { name, amount: text.amount(amount, unit) })}
+          variant="tinted"
+          onPress={() => onLog(amount)}
+          className="grow"
+        />
+      ))}
+    </View>
   );
   return (
     <EntriesSheet
       name={name}
       date={date}
-      summary={summary}
+      summary={
+        <DayTotal total={Math.round(drink.total)} unit={unit} target={drink.target} targetKind={targetKind} />
+      }
+      quickAdd={quickAdd}
       entries={drink.entries}
       foods={drink.foods}
       unit={unit}

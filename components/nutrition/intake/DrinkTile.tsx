@@ -36,13 +36,18 @@ export function DrinkTile({ date, drink }: { date: LocalDate; drink: DrinkDay })
           onPress={() => setOpen(true)}
           className="flex-1 justify-center pl-4"
         >
-          <Text variant="label" tone={over ? 'danger' : 'muted'}>
-            {over ? `${name} ↑` : name}
-          </Text>
+          <View className="flex-row flex-wrap items-baseline gap-x-1">
+            <Text variant="label" tone={over ? 'danger' : 'muted'}>
+              {name}
+            </Text>
+            <Text variant="caption" tone="muted">
+              {text.unit(unit)}
+            </Text>
+          </View>
           <Text variant="strong" tone={over ? 'danger' : 'body'}>
             {format.number(total)}
-            <Text variant="caption" tone="muted">
-              {target === null ? ` ${text.unit(unit)}` : ` / ${text.amount(target, unit)}`}
+            <Text variant="caption" tone={over ? 'danger' : 'muted'}>
+              {target !== null && ` ${over ? '>' : '/'} ${format.number(target)}`}
             </Text>
           </Text>
         </Touchable>

@@ -19,6 +19,7 @@ interface EntriesSheetProps {
   name: string;
   date: LocalDate;
   summary: ReactNode;
+  quickAdd?: ReactNode;
   entries: IntakeEntry[];
   foods?: DrinkDay['foods'];
   unit: IntakeUnit;
@@ -44,23 +45,31 @@ export function EntriesSheet(props: EntriesSheetProps): ReactElement {
   const add = form.handleSubmit(async ({ amount }) => {
     if (await props.onLog(amount)) form.reset();
   });
+  // In the footer, the buttons stay under the thumb while the list above them grows.
+  const footer = (
+    <>
+      {props.quickAdd}
+      <View className="flex-row items-start gap-2">
+        <FormField
+          control={form.control}
+          name="amount"
+          label={t('intake.amountIn', { unit: text.labelUnit(unit) })}
+          numeric={props.range.step === 1 ? 'whole' : 'decimal'}
+          className="flex-1"
+        />
+        <Button title={t('common.add')} size="small" onPress={add} className="pt-[22px]" />
+      </View>
+    </>
+  );
   return (
     <Sheet
+      footer={footer}
       title={`${name} · ${format.date(props.date)}`}
       dirty={form.formState.isDirty}
       onClose={props.onClose}
     >
       {props.summary}
-      <View className="flex-row items-start gap-2">
-        <FormField
-          control={form.control}
-          name="amount"
-          label={t('intake.amountIn', { unit: text.unit(unit) })}
-          numeric={props.range.step ? 'whole' : 'decimal'}
-          className="flex-1"
-        />
-        <Button title={t('common.add')} size="small" onPress={add} className="pt-[22px]" />
-      </View>
+
       {entries.length + foods.length === 0 ? (
         <Text variant="small" tone="muted" className="py-2 text-center">
           {t('intake.noEntries')}

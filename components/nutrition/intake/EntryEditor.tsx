@@ -34,7 +34,7 @@ export function EntryEditor({ name, entry, onClose }: EntryEditorProps): ReactEl
   });
   const { isDirty } = form.formState;
   const save = form.handleSubmit(async ({ amount }) => {
-    if ((await changeEntry(entry.id, { amount: isDirty ? amount : entry.amount, minute })).ok) onClose();
+    if ((await changeEntry(entry.id, { amount, minute })).ok) onClose();
   });
   const remove = async (): Promise<void> => {
     if (await removeEntries([entry], name)) onClose();
@@ -56,7 +56,7 @@ export function EntryEditor({ name, entry, onClose }: EntryEditorProps): ReactEl
         <FormField
           control={form.control}
           name="amount"
-          label={t('intake.amountIn', { unit: text.unit(entry.unit) })}
+          label={t('intake.amountIn', { unit: text.labelUnit(entry.unit) })}
           numeric={drinkKind ? 'whole' : 'decimal'}
           className="flex-1"
         />

@@ -47,7 +47,7 @@ export function SupplementEditor({ stored, builtIn }: SupplementEditorProps): Re
         <FormField
           control={control}
           name="dose"
-          label={t('intake.form.dose', { unit: text.unit(unit.value) })}
+          label={t('intake.form.dose', { unit: text.labelUnit(unit.value) })}
           hint={isCaffeine ? t('intake.form.caffeineHint') : undefined}
           numeric="decimal"
         />
@@ -75,7 +75,7 @@ export function SupplementEditor({ stored, builtIn }: SupplementEditorProps): Re
             <FormField
               control={control}
               name="target"
-              label={t(`intake.${targetKind.value}In`, { unit: text.unit(unit.value) })}
+              label={t(`intake.${targetKind.value}In`, { unit: text.labelUnit(unit.value) })}
               numeric="decimal"
             />
           )}

@@ -9,6 +9,8 @@ import { builtInOf } from '@/src/utils/nutrition/supplement-schedule';
 export interface IntakeText {
   name(plan: Pick<SupplementPlan, 'supplementId' | 'name'>): string;
   unit(unit: IntakeUnit): string;
+  /** For a label in capitals, where "µg" would look like "MG". */
+  labelUnit(unit: IntakeUnit): string;
   /** "5 g" */
   amount(amount: number, unit: IntakeUnit): string;
   /** "3 / 5 g", or "3 g" without a target. */
@@ -32,6 +34,7 @@ export function useIntakeText(): IntakeText {
     const text: IntakeText = {
       name: ({ supplementId, name }) => name ?? t(`intake.${builtInOf(supplementId) ?? 'supplements'}`),
       unit: (unit) => unitFor(unit, 2),
+      labelUnit: (unit) => (unit === 'ug' ? t('intake.micrograms') : text.unit(unit)),
       amount: (amount, unit) => `${format.number(amount, 2)}\u00a0${unitFor(unit, amount)}`,
       progress: (total, target, unit) =>
         target === null

@@ -18,8 +18,10 @@ const MOST: Record<IntakeUnit, number> = {
 };
 
 /** Catches slips of the thumb; it says nothing about what is safe. */
-export const amountRange = (unit: IntakeUnit, kind?: DrinkKind): NumberRange =>
-  kind ? { min: 1, max: kind === 'water' ? MOST.ml : 5000, step: 1 } : { min: 0.01, max: MOST[unit] };
+export function amountRange(unit: IntakeUnit, kind?: DrinkKind): NumberRange {
+  const step = kind || unit === 'iu' ? 1 : 0.01;
+  return { min: step, max: kind === 'caffeine' ? 5000 : MOST[unit], step };
+}
 
 const MICROGRAMS: Partial<Record<IntakeUnit, number>> = { g: 1_000_000, mg: 1000, ug: 1 };
 

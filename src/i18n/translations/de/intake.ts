@@ -13,6 +13,7 @@ export const intake: Translation<typeof english> = {
     iu: 'IE',
     ml: 'ml',
   },
+  micrograms: 'Mikrogramm',
   capsule_one: 'Kapsel',
   capsule_other: 'Kapseln',
   schedules: {

@@ -10,6 +10,7 @@ export const intake = {
     iu: 'IU',
     ml: 'ml',
   },
+  micrograms: 'micrograms',
   capsule_one: 'capsule',
   capsule_other: 'capsules',
   schedules: {
