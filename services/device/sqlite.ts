@@ -1,12 +1,7 @@
-import { openDatabaseAsync } from 'expo-sqlite';
+import { openDatabaseAsync, type SQLiteDatabase } from 'expo-sqlite';
 import type { SqlConnection, SqlValue } from '@/src/types/sql';
 
-export async function openConnection(name: string): Promise<SqlConnection> {
-  const database = await openDatabaseAsync(name);
-  // FULL syncs every commit, so an entry shown as saved survives a dead battery.
-  await database.execAsync(
-    'PRAGMA journal_mode = WAL; PRAGMA synchronous = FULL; PRAGMA cache_size = -32000',
-  );
+export function connectionTo(database: SQLiteDatabase): SqlConnection {
   return {
     async query(sql, params) {
       const statement = await database.prepareAsync(sql);
@@ -20,4 +15,13 @@ export async function openConnection(name: string): Promise<SqlConnection> {
     exec: (sql) => database.execAsync(sql),
     close: () => database.closeAsync(),
   };
+}
+
+export async function openConnection(name: string): Promise<SqlConnection> {
+  const database = await openDatabaseAsync(name);
+  // FULL syncs every commit, so an entry shown as saved survives a dead battery.
+  await database.execAsync(
+    'PRAGMA journal_mode = WAL; PRAGMA synchronous = FULL; PRAGMA cache_size = -32000',
+  );
+  return connectionTo(database);
 }

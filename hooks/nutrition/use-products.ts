@@ -1,0 +1,67 @@
+import {
+  onlineManager,
+  useMutation,
+  useQuery,
+  type UseMutationResult,
+  type UseQueryResult,
+} from '@tanstack/react-query';
+import { useSyncExternalStore } from 'react';
+import { useTranslation } from 'react-i18next';
+import { queryClient } from '@/hooks/data/query-client';
+import {
+  findByBarcode,
+  findSearchHit,
+  searchProducts,
+  type Finding,
+  type ProductSources,
+} from '@/services/nutrition/products';
+import { readRemoteConfig } from '@/services/remote/config';
+import { createOpenFoodFacts } from '@/services/remote/open-food-facts';
+import { getRuntime } from '@/services/runtime';
+import type { Product, ProductCatalog } from '@/src/types/products';
+import { HOUR_MS } from '@/src/utils/local-day';
+
+export type { Finding };
+
+const KEPT_FOR_AN_HOUR = { staleTime: HOUR_MS, gcTime: HOUR_MS };
+
+let openFoodFacts: ProductCatalog | undefined;
+
+/** One client serves the whole app, since it counts the requests. */
+function productSources(): ProductSources {
+  const { db, clock } = getRuntime();
+  const { openFoodFacts: addresses, userAgent } = readRemoteConfig();
+  const client = (openFoodFacts ??= createOpenFoodFacts({ ...addresses, userAgent, clock }));
+  const products: ProductCatalog = {
+    search: client.search,
+    lookUp: (barcode) =>
+      queryClient.fetchQuery({
+        queryKey: ['product', barcode],
+        queryFn: () => client.lookUp(barcode),
+        ...KEPT_FOR_AN_HOUR,
+      }),
+  };
+  return { db, products };
+}
+
+/** Only a browser reports being offline. A phone finds out by trying. */
+export const useIsOnline = (): boolean =>
+  useSyncExternalStore(onlineManager.subscribe, () => onlineManager.isOnline());
+
+/** Sends nothing until `refetch` is called: Open Food Facts forbids searching while someone types. */
+export function useProductSearch(query: string): UseQueryResult<Product[]> {
+  const language = useTranslation().i18n.language.split('-')[0]!;
+  const words = query.trim().toLowerCase();
+  return useQuery({
+    queryKey: ['productSearch', words, language],
+    queryFn: () => searchProducts(productSources().products, words, language),
+    enabled: false,
+    ...KEPT_FOR_AN_HOUR,
+  });
+}
+
+export const useBarcodeLookup = (): UseMutationResult<Finding, Error, string> =>
+  useMutation({ mutationFn: (barcode) => findByBarcode(productSources(), barcode) });
+
+export const useHitLookup = (): UseMutationResult<Finding, Error, Product> =>
+  useMutation({ mutationFn: (hit) => findSearchHit(productSources(), hit) });
