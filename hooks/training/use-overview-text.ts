@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
-import { useSettings } from '@/hooks/settings/use-settings';
 import { useFormat } from '@/hooks/ui/use-format';
 import { currentTime } from '@/hooks/ui/use-now';
 import type { WorkoutOverview } from '@/src/types/history';
 import { localDateOf } from '@/src/utils/local-day';
+import { useTrainingText } from './use-training-text';
 
 interface OverviewText {
   title: string;
@@ -18,16 +18,19 @@ interface OverviewText {
 export function useOverviewText(workout: WorkoutOverview): OverviewText {
   const { t } = useTranslation();
   const format = useFormat();
-  const { units } = useSettings();
-  const title = workout.name ?? t('history.detail.title');
+  const text = useTrainingText();
+  const title = text.workoutTitle(workout);
   const isThisYear = workout.date.slice(0, 4) === localDateOf(currentTime()).slice(0, 4);
   const day = format.date(workout.date, isThisYear ? 'weekdayDayMonth' : 'dayMonthYear');
   const figures = [
-    t('history.sets', { count: workout.workSets }),
-    workout.volumeKg > 0 && format.weight(workout.volumeKg, units, 0),
+    workout.endedAt !== null &&
+      workout.endedAt > workout.startedAt &&
+      text.duration(workout.endedAt - workout.startedAt),
+    t('workout.setCount', { count: workout.workSets }),
+    workout.volumeKg > 0 && text.volume(workout.volumeKg),
   ]
     .filter(Boolean)
     .join(' · ');
-  const exerciseNames = workout.exercises.map((exercise) => exercise.name);
+  const exerciseNames = workout.exercises.map(text.exercise);
   return { title, day, figures, label: `${title}, ${day}, ${figures}`, exerciseNames };
 }

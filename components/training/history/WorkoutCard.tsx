@@ -16,7 +16,12 @@ export const WorkoutCard = memo(function WorkoutCard({
 }): ReactElement {
   const { title, day, figures, label, exerciseNames } = useOverviewText(workout);
   return (
-    <Card label={label} onPress={() => router.navigate(`/history/${workout.id}`)} className="gap-1">
+    <Card
+      testID="workout-card"
+      label={label}
+      onPress={() => router.navigate(`/history/${workout.id}`)}
+      className="gap-1"
+    >
       <View className="flex-row items-baseline gap-2">
         <Text variant="heading" numberOfLines={1} className="flex-1">
           {title}
