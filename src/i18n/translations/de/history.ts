@@ -25,8 +25,6 @@ export const history: Translation<typeof english> = {
   emptyDay: 'Kein Training an diesem Tag',
   emptyBefore: 'Keine Trainings bis zu diesem Monat',
   detail: {
-    title: 'Training',
-    duration: 'Dauer',
     volume: 'Volumen',
     sets: 'Sätze',
     records: 'Neue Rekorde',

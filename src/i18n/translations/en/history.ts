@@ -22,8 +22,6 @@ export const history = {
   emptyDay: 'No workout on this day',
   emptyBefore: 'No workouts up to this month',
   detail: {
-    title: 'Workout',
-    duration: 'Duration',
     volume: 'Volume',
     sets: 'Sets',
     records: 'Records set',
