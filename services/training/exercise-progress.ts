@@ -1,9 +1,17 @@
 import { and, desc, eq, getTableColumns, min } from 'drizzle-orm';
 import type { Tx } from '@/src/db/client';
+import { exercises } from '@/src/db/schema/exercises';
 import { liftResults, sessionExercises, sessions, sets } from '@/src/db/schema/workouts';
-import type { DatedSet, ExerciseProgress, LiftResult, PersonalRecord } from '@/src/types/history';
+import type {
+  DatedSet,
+  DescribedExercise,
+  ExerciseProgress,
+  LiftResult,
+  PersonalRecord,
+} from '@/src/types/history';
 import { RECORD_KINDS, type Exercise, type Workout } from '@/src/types/training';
 import { unique } from '@/src/utils/collections';
+import { UserError } from '@/src/utils/messages';
 import { holderOf, recordAmong, repBestsOf } from '@/src/utils/training/record-sources';
 import { setsOf } from '@/src/utils/training/volume';
 import { readBodyweights } from './lift-results';
@@ -84,4 +92,10 @@ export async function readPastLifts(
     [exerciseId],
   );
   return page.map((workout) => ({ ...workout, lifts: lifts.get(workout.id)! }));
+}
+
+export async function readDescribedExercise(tx: Tx, id: string): Promise<DescribedExercise> {
+  const exercise = await tx.select().from(exercises).where(eq(exercises.id, id)).get();
+  if (!exercise) throw new UserError('history.exercise.notFound');
+  return exercise;
 }

@@ -72,3 +72,5 @@ export interface TrainedYear {
   lastDate: LocalDate;
   workouts: number;
 }
+
+export type DescribedExercise = Exercise & { instructions: string | null };
