@@ -1,6 +1,6 @@
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
-import type { ReactElement } from 'react';
+import { createContext, memo, use, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Calendar, type DateData } from 'react-native-calendars';
@@ -74,17 +74,48 @@ function MonthHeader({
   );
 }
 
-interface DayCellProps extends Pick<MonthCalendarProps, 'onSelect'> {
-  date: LocalDate;
-  mark?: DayMark;
+interface DayFaceProps {
+  day: number;
+  hue?: Hue;
+  hollow?: boolean;
   isSelected: boolean;
   isToday: boolean;
 }
 
-function DayCell({ date, mark, isSelected, isToday, onSelect }: DayCellProps): ReactElement {
+const DayFace = memo(function DayFace({ day, hue, hollow, isSelected, isToday }: DayFaceProps): ReactElement {
   const palette = usePalette();
+  const dot = hue && (isSelected ? palette.onLight : palette[`${hue}Text`]);
+  return (
+    <View
+      className={`h-[40px] w-[40px] items-center justify-center rounded-full ${isSelected ? 'bg-primary' : isToday ? 'bg-primary/10' : ''}`}
+    >
+      <Text
+        variant={isToday || hue ? 'smallStrong' : 'small'}
+        tone={isSelected ? 'onLight' : isToday ? 'primary' : 'body'}
+        maxFontSizeMultiplier={1.3}
+      >
+        {day}
+      </Text>
+      {dot && (
+        <View
+          className="absolute bottom-[3px] h-[7px] w-[7px] rounded-full border"
+          style={{ borderColor: dot, backgroundColor: hollow ? undefined : dot }}
+        />
+      )}
+    </View>
+  );
+});
+
+type Days = Pick<MonthCalendarProps, 'marks' | 'selected' | 'onSelect'> & { today: LocalDate };
+
+// The calendar mounts every day anew when its day component changes, so that stays fixed and reads a context.
+const DaysContext = createContext<Days | null>(null);
+
+function DayCell({ date: shown }: { date?: DateData }): ReactElement {
+  const { marks, selected, onSelect, today } = use(DaysContext)!;
+  const { dateString: date, day } = shown!;
+  const mark = marks[date];
   const label = [useFormat().date(date, 'full'), mark?.meaning].filter(Boolean).join(', ');
-  const dot = mark && (isSelected ? palette.onLight : palette[`${mark.hue}Text`]);
   return (
     <Touchable
       label={label}
@@ -92,23 +123,13 @@ function DayCell({ date, mark, isSelected, isToday, onSelect }: DayCellProps): R
       onPress={() => onSelect(date)}
       className="w-touch items-center justify-center"
     >
-      <View
-        className={`h-[40px] w-[40px] items-center justify-center rounded-full ${isSelected ? 'bg-primary' : isToday ? 'bg-primary/10' : ''}`}
-      >
-        <Text
-          variant={isToday || mark ? 'smallStrong' : 'small'}
-          tone={isSelected ? 'onLight' : isToday ? 'primary' : 'body'}
-          maxFontSizeMultiplier={1.3}
-        >
-          {Number(date.slice(8))}
-        </Text>
-        {dot && (
-          <View
-            className="absolute bottom-[3px] h-[7px] w-[7px] rounded-full border"
-            style={{ borderColor: dot, backgroundColor: mark.hollow ? undefined : dot }}
-          />
-        )}
-      </View>
+      <DayFace
+        day={day}
+        hue={mark?.hue}
+        hollow={mark?.hollow}
+        isSelected={date === selected}
+        isToday={date === today}
+      />
     </Touchable>
   );
 }
@@ -125,28 +146,20 @@ export function MonthCalendar({
   onSelect,
 }: MonthCalendarProps): ReactElement {
   const today = useToday();
-  const renderDay = ({ date }: { date?: DateData }): ReactElement | null =>
-    date ? (
-      <DayCell
-        date={date.dateString}
-        mark={marks[date.dateString]}
-        isSelected={date.dateString === selected}
-        isToday={date.dateString === today}
-        onSelect={onSelect}
-      />
-    ) : null;
   return (
     <View className="pb-2">
       <MonthHeader month={month} onMonthChange={onMonthChange} />
-      <Calendar
-        key={month}
-        initialDate={month}
-        firstDay={1}
-        hideExtraDays
-        theme={THEME}
-        customHeader={NoHeader}
-        dayComponent={renderDay}
-      />
+      <DaysContext value={{ marks, selected, onSelect, today }}>
+        <Calendar
+          key={month}
+          initialDate={month}
+          firstDay={1}
+          hideExtraDays
+          theme={THEME}
+          customHeader={NoHeader}
+          dayComponent={DayCell}
+        />
+      </DaysContext>
     </View>
   );
 }

@@ -12,11 +12,14 @@ interface RecordText {
   source: string;
 }
 
-export function useRecordText(exercise: Exercise): (record: PersonalRecord) => RecordText {
+export function useRecordText(
+  { kind, value, set, bodyweightKg }: PersonalRecord,
+  exercise: Exercise,
+): RecordText {
   const { t } = useTranslation();
   const format = useFormat();
   const text = useTrainingText();
-  return ({ kind, value, set, bodyweightKg }) => ({
+  return {
     kind: text.recordKind(kind),
     value: text.recordValue(kind, value, exercise),
     source: [
@@ -27,5 +30,5 @@ export function useRecordText(exercise: Exercise): (record: PersonalRecord) => R
     ]
       .filter(Boolean)
       .join(', '),
-  });
+  };
 }

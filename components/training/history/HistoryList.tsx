@@ -1,6 +1,6 @@
-import { FlashList, type ListRenderItem } from '@shopify/flash-list';
+import { FlashList, type FlashListRef, type ListRenderItem } from '@shopify/flash-list';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
-import { useMemo, type ReactElement } from 'react';
+import { useEffect, useMemo, useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { EmptyState } from '@/components/ui/EmptyState';
@@ -55,8 +55,13 @@ export function HistoryList({ place, onMove }: HistoryPlaceProps): ReactElement 
   const { month, day } = place;
   const { items, error, retry, loadMore } = useWorkoutPages(spanOf(place));
   const rows = useMemo(() => (day ? (items ?? []) : underMonths(items ?? [])), [items, day]);
+  const list = useRef<FlashListRef<Row>>(null);
+  useEffect(() => {
+    list.current?.scrollToOffset({ offset: 0, animated: false });
+  }, [place]);
   return (
     <FlashList<Row>
+      ref={list}
       data={rows}
       renderItem={renderRow}
       keyExtractor={keyOf}

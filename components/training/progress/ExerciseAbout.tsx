@@ -40,9 +40,12 @@ export function ExerciseAbout({ exercise }: { exercise: DescribedExercise }): Re
   return (
     <>
       <Card className="gap-3">
-        <Text variant="strong">
-          {t(`exercises.equipment.${exercise.equipment}`)} · {t(`exercises.tracking.${exercise.tracking}`)}
-        </Text>
+        <View>
+          <Text variant="strong">{t(`exercises.equipment.${exercise.equipment}`)}</Text>
+          <Text variant="small" tone="muted">
+            {t(`exercises.tracking.${exercise.tracking}`)}
+          </Text>
+        </View>
         <Muscles kind="primary" ids={exercise.primaryMuscles} />
         <Muscles kind="secondary" ids={exercise.secondaryMuscles} />
       </Card>

@@ -1,27 +1,42 @@
 import { router } from 'expo-router';
-import Trophy from 'lucide-react-native/icons/trophy';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ListRow, RowGroup } from '@/components/ui/ListRow';
 import { QueryView } from '@/components/ui/QueryView';
 import { SectionLabel } from '@/components/ui/SectionLabel';
+import { Touchable } from '@/components/ui/Touchable';
 import { useExerciseProgress } from '@/hooks/training/use-exercise-progress';
 import { useRecordText } from '@/hooks/training/use-record-text';
 import { useTrainingText } from '@/hooks/training/use-training-text';
 import { useFormat } from '@/hooks/ui/use-format';
-import type { DatedSet } from '@/src/types/history';
+import type { DatedSet, PersonalRecord } from '@/src/types/history';
 import type { Exercise } from '@/src/types/training';
 import { NotTrainedYet } from './PastLifts';
 import { ProgressChart } from './ProgressChart';
+import { RecordLine } from './RecordLine';
 
 const openSource = ({ workoutId }: DatedSet): void => router.navigate(`/history/${workoutId}`);
+
+function RecordRow({ record, exercise }: { record: PersonalRecord; exercise: Exercise }): ReactElement {
+  const { kind, value, source } = useRecordText(record, exercise);
+  const day = useFormat().date(record.date, 'dayMonthYear');
+  return (
+    <Touchable
+      label={`${kind}: ${value}, ${source}, ${day}`}
+      haptic="select"
+      onPress={() => openSource(record)}
+      className="px-4 py-3"
+    >
+      <RecordLine record={record} exercise={exercise} remark={day} />
+    </Touchable>
+  );
+}
 
 /** The chart, the records and the best set for each rep count. Each row opens the workout that it is from. */
 export function ExerciseProgress({ exercise }: { exercise: Exercise }): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
   const text = useTrainingText();
-  const recordText = useRecordText(exercise);
   return (
     <QueryView query={useExerciseProgress(exercise)}>
       {({ results, records, repBests }) =>
@@ -34,18 +49,9 @@ export function ExerciseProgress({ exercise }: { exercise: Exercise }): ReactEle
               <>
                 <SectionLabel title={t('history.exercise.records')} />
                 <RowGroup>
-                  {records.map((record) => {
-                    const { kind, value, source } = recordText(record);
-                    return (
-                      <ListRow
-                        key={record.kind}
-                        icon={Trophy}
-                        title={`${kind}: ${value}`}
-                        subtitle={`${source} · ${format.date(record.date, 'dayMonthYear')}`}
-                        onPress={() => openSource(record)}
-                      />
-                    );
-                  })}
+                  {records.map((record) => (
+                    <RecordRow key={record.kind} record={record} exercise={exercise} />
+                  ))}
                 </RowGroup>
               </>
             )}

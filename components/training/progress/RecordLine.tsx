@@ -13,9 +13,9 @@ interface RecordLineProps {
 }
 
 export function RecordLine({ record, exercise, remark }: RecordLineProps): ReactElement {
-  const { kind, value, source } = useRecordText(exercise)(record);
+  const { kind, value, source } = useRecordText(record, exercise);
   return (
-    <View className="flex-row gap-3">
+    <View className="flex-row items-center gap-3">
       <View className="flex-1">
         <Text variant="smallStrong">{kind}</Text>
         <Text variant="caption" tone="muted">
@@ -23,7 +23,7 @@ export function RecordLine({ record, exercise, remark }: RecordLineProps): React
         </Text>
       </View>
       <View className="max-w-[50%] items-end">
-        <Text variant="smallStrong">{value}</Text>
+        <Text variant="heading">{value}</Text>
         <Text variant="caption" tone="muted">
           {remark}
         </Text>
