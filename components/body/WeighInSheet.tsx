@@ -1,18 +1,15 @@
 import type { ReactElement } from 'react';
-import { Controller } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
-import { DateField } from '@/components/ui/DateTimeFields';
 import { QueryView } from '@/components/ui/QueryView';
 import { Sheet } from '@/components/ui/Sheet';
 import { useWeighInForm } from '@/hooks/body/use-weigh-in-form';
 import { deleteWeighIn, restoreWeighIns, useWeightStatus } from '@/hooks/body/use-weigh-ins';
-import { useToday } from '@/hooks/ui/use-now';
 import { showUndo } from '@/hooks/ui/use-toast';
-import { translateFieldError } from '@/src/i18n/i18n';
 import type { WeighIn, WeightStatus } from '@/src/types/body';
 import type { LocalDate } from '@/src/types/core';
+import { PastDateField } from './PastDateField';
 import { WeightSlider, WeightStepper } from './WeightFields';
 
 interface WeighInSheetProps {
@@ -23,7 +20,6 @@ interface WeighInSheetProps {
 
 function Form({ onClose, ...options }: WeighInSheetProps & { status: WeightStatus }): ReactElement {
   const { t } = useTranslation();
-  const today = useToday();
   const draft = useWeighInForm({ ...options, onSaved: onClose });
   const { edited } = options;
   const remove = async (id: string): Promise<void> => {
@@ -47,19 +43,7 @@ function Form({ onClose, ...options }: WeighInSheetProps & { status: WeightStatu
       <Card className="gap-2">
         <WeightStepper draft={draft} />
         <WeightSlider draft={draft} />
-        <Controller
-          control={draft.control}
-          name="date"
-          render={({ field, fieldState }) => (
-            <DateField
-              label={t('common.date')}
-              value={field.value}
-              onChange={field.onChange}
-              latest={today}
-              error={translateFieldError(fieldState.error?.message)}
-            />
-          )}
-        />
+        <PastDateField control={draft.control} name="date" label={t('common.date')} />
       </Card>
     </Sheet>
   );

@@ -4,7 +4,7 @@ import { LineChart as GiftedLineChart, type lineDataItem } from 'react-native-gi
 import { useFormat } from '@/hooks/ui/use-format';
 import { usePalette } from '@/hooks/ui/use-palette';
 import type { DatedValue } from '@/src/types/core';
-import { axisTicks, thinOut } from '@/src/utils/chart-points';
+import { axisTicks, MAX_CHART_POINTS, thinOut } from '@/src/utils/chart-points';
 import { daysBetween } from '@/src/utils/local-day';
 import { Text } from './Text';
 
@@ -23,7 +23,6 @@ interface LineChartProps {
   height?: number;
 }
 
-const MAX_POINTS = 80;
 const MAX_DOTTED_POINTS = 30;
 const INSET = 6;
 
@@ -91,7 +90,7 @@ function Plot({
 export function LineChart({ points, summary, height = 180 }: LineChartProps): ReactElement {
   const format = useFormat();
   const [width, setWidth] = useState(0);
-  const shown = thinOut(points, MAX_POINTS);
+  const shown = thinOut(points, MAX_CHART_POINTS);
   const ticks = axisTicks(
     shown.flatMap(({ value, reading, band }) => [
       value,

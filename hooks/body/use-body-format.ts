@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { useSettings } from '@/hooks/settings/use-settings';
 import { useFormat } from '@/hooks/ui/use-format';
 import type { Goal } from '@/src/types/body';
-import type { WeightUnit } from '@/src/types/core';
+import type { LocalDate, WeightUnit } from '@/src/types/core';
 import { fromKg } from '@/src/utils/units';
 
 interface BodyFormat {
@@ -15,6 +15,7 @@ interface BodyFormat {
   rate(kgPerWeek: number): string;
   goal(goal: Goal): string;
   kcal(kcal: number): string;
+  span(from: LocalDate, to: LocalDate): string;
 }
 
 export function useBodyFormat(): BodyFormat {
@@ -33,5 +34,10 @@ export function useBodyFormat(): BodyFormat {
     goal: ({ kind, kgPerWeek }) =>
       t(`bodyweight.goal.summary.${kind}`, { rate: weight(Math.abs(kgPerWeek)) }),
     kcal: (kcal) => `${format.number(kcal)}\u00a0kcal`,
+    span: (from, to) =>
+      t('bodyweight.phase.span', {
+        from: format.date(from, 'dayMonthYear'),
+        to: format.date(to, 'dayMonthYear'),
+      }),
   };
 }

@@ -38,6 +38,7 @@ export const bodyweight: Translation<typeof english> = {
   goal: {
     title: 'Ziel',
     all: 'Ziele und Phasen',
+    allSummary: 'Berichte zu Diät und Aufbau',
     set: 'Ziel festlegen',
     change: 'Ziel ändern',
     edit: 'Ziel bearbeiten',

@@ -32,6 +32,7 @@ export const bodyweight = {
   goal: {
     title: 'Goal',
     all: 'Goals and phases',
+    allSummary: 'Reports on your cuts and bulks',
     set: 'Set a goal',
     change: 'Change goal',
     edit: 'Edit goal',

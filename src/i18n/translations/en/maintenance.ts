@@ -3,7 +3,7 @@ export const maintenance = {
   summary: 'What you burn, from your weight and food',
   estimating: 'Estimating',
   progress: '{{days}} of {{needed}} days',
-  needs: 'Still estimating: it takes {{needed}} days with both a weigh-in and logged food, in a row or not.',
+  needs: 'The estimate needs {{needed}} days with both a weigh-in and logged food, in a row or not.',
   perDay: 'kcal a day',
   range: 'Likely range {{low}} to {{high}}',
   chart: 'The estimate (TDEE) and its likely range: {{change}} kcal since {{date}}.',
