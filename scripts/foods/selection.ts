@@ -5,10 +5,10 @@ const SKIPPED_GROUPS = ['0300', '3500'];
 
 /** USDA writes brands in capitals, with few exceptions. */
 const BRAND =
-  /\b(?!USDA|BBQ|RTE|RTF|NLEA|NFS|USA)[A-Z][A-Z'&.-]{2,}|\bMc[A-Z]|Campbell|Kellogg|Pillsbury|Nestle|Kraft|Oscar Mayer|Hormel|Louis Rich|Quaker|Nabisco|Keebler|Archway|Pepperidge|Heinz|Lipton|Mori-Nu|Vitasoy|Gatorade|Ovaltine|Martha White|Weight Watcher|Little Debbie|Toblerone|Hershey|Reese|Breyers|Tabasco|Worthington|Morningstar|Loma Linda|Healthy Choice|Stouffer|Betty Crocker|Ralston|Maypo|Wheatena|Malt-o-Meal|Roman Meal|Ensure|Slim.?Fast/;
+  /\b(?!USDA|BBQ|RTE|RTF|NLEA|NFS|USA)[A-Z][A-Z'&.-]{2,}|\bMc[A-Z]|Campbell|Kellogg|Pillsbury|Nestle|Kraft|Oscar Mayer|Hormel|Louis Rich|Quaker|Nabisco|Keebler|Archway|Pepperidge|Heinz|Lipton|Mori-Nu|Vitasoy|Gatorade|Ovaltine|Martha White|Weight Watcher|Little Debbie|Toblerone|Hershey|Reese|Breyers|Tabasco|Worthington|Morningstar|Loma Linda|Healthy Choice|Stouffer|Betty Crocker|Ralston|Maypo|Wheatena|Malt-o-Meal|Roman Meal|Ensure|Reddi Wip|Ready Crust|brand B|character cereals|Slim.?Fast/;
 
 const NOT_A_MEAL =
-  /USDA Commodity|industrial|mechanically (separated|deboned)|composite of separable fat|\bseparable fat\b|(external|seam) fat/i;
+  /USDA Commodity|industrial|mechanically (separated|deboned)|composite of separable fat|\bseparable fat\b|(external|seam) fat|crude protein basis|from item 1/i;
 
 /** What distinguishes rows that nobody could tell apart on a plate: grade, trim and salt in the water. */
 const FINE_PRINT =

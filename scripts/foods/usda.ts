@@ -14,7 +14,6 @@ export interface UsdaFood {
   number: string;
   group: string;
   description: string;
-  commonNames: string;
   manufacturer: string;
   per100: Nutrients;
   portions: UsdaPortion[];
@@ -75,7 +74,7 @@ export function readUsda(folder: string): UsdaFood[] {
   const values = new Map(read('ABBREV.txt').map((row) => [row[0], nutrientsOf(row)]));
   const weights = groupBy(read('WEIGHT.txt'), ([number]) => number);
   return read('FOOD_DES.txt').flatMap(
-    ([number = '', group = '', description = '', , commonNames = '', manufacturer = '']) => {
+    ([number = '', group = '', description = '', , , manufacturer = '']) => {
       const per100 = values.get(number);
       if (!per100 || per100.kcal === null) return [];
       const portions = (weights.get(number) ?? []).map(([, , amount, name = '', grams]) => ({
@@ -83,7 +82,7 @@ export function readUsda(folder: string): UsdaFood[] {
         name,
         grams: Number(grams),
       }));
-      return [{ number, group, description, commonNames, manufacturer, per100, portions }];
+      return [{ number, group, description, manufacturer, per100, portions }];
     },
   );
 }
