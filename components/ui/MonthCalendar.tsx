@@ -3,7 +3,9 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { createContext, memo, use, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Calendar, type DateData } from 'react-native-calendars';
+import type { DateData } from 'react-native-calendars';
+// The package's index would also load its agenda, timeline and list.
+import Calendar from 'react-native-calendars/src/calendar';
 import type { Hue } from '@/constants/colors';
 import { useFormat } from '@/hooks/ui/use-format';
 import { useToday } from '@/hooks/ui/use-now';

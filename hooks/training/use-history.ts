@@ -19,7 +19,7 @@ export const useWorkoutPages = (span: DateSpan): Pages<WorkoutOverview> =>
   usePagedQuery({
     key: ['history', 'pages', span],
     reads: ['workouts', 'exercises'],
-    pageSize: 20,
+    pageSize: 12,
     load: ({ db }, limit, offset) => db.read((tx) => readOverviews(tx, { ...span, limit, offset })),
   });
 
