@@ -105,6 +105,8 @@ test('the exercise page charts each measure and lists past workouts', async ({ p
   await segment(page, 'Workouts').click();
   await expect(text(page, 'Paused reps')).toBeVisible();
   await expect(text(page, /100\skg × 5/)).toBeVisible();
+  await segment(page, 'About').click();
+  await expect(text(page, /Rest 2:00 · Step 2.5\skg/)).toBeVisible();
 });
 
 test('a pull-up estimate names the bodyweight in it, and is rough above 12 reps', async ({ page }) => {

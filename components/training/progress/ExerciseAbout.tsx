@@ -10,6 +10,7 @@ import { SectionLabel } from '@/components/ui/SectionLabel';
 import { Text } from '@/components/ui/Text';
 import { useMuscleName } from '@/hooks/training/use-muscle-name';
 import type { DescribedExercise } from '@/src/types/history';
+import { ExercisePreferences } from './ExercisePreferences';
 
 function Muscles({
   kind,
@@ -39,6 +40,7 @@ export function ExerciseAbout({ exercise }: { exercise: DescribedExercise }): Re
   const { t } = useTranslation();
   return (
     <>
+      <ExercisePreferences exercise={exercise} />
       <Card className="gap-3">
         <View>
           <Text variant="strong">{t(`exercises.equipment.${exercise.equipment}`)}</Text>
