@@ -25,7 +25,9 @@ export function thinOut<T>(points: readonly T[], limit: number): T[] {
 /** Round axis values that enclose the data, from the lowest up. */
 export function axisTicks(values: readonly number[]): number[] {
   const [low, high] = [Math.min(...values), Math.max(...values)];
-  const roughStep = (high - low || Math.abs(high) * 0.1 || 1) / 3;
+  // A tiny difference must not fill the chart.
+  const span = Math.max(high - low, Math.abs(high) * (high === low ? 0.1 : 0.01));
+  const roughStep = (span || 1) / 3;
   const magnitude = 10 ** Math.floor(Math.log10(roughStep));
   const step = [1, 2, 5, 10].map((factor) => factor * magnitude).find((size) => size >= roughStep)!;
   const first = Math.floor(low / step);

@@ -51,7 +51,7 @@ export const maintenance: Translation<typeof english> = {
     arithmetic: 'So wird gerechnet',
     estimate: 'Geschätzter Verbrauch',
     forGoal: 'Für dein Ziel',
-    forGoalSum: '{{rate}} × {{energy}} kcal pro {{unit}} ÷ 7',
+    forGoalSum: '{{rate}} × {{energy}} kcal pro {{unit}}\u00a0÷\u00a07',
     raised: 'Auf den Ruheumsatz angehoben',
     raisedWhy: 'Nie weniger als {{kcal}}',
     total: 'Tagesziel',

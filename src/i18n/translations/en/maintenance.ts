@@ -48,7 +48,7 @@ export const maintenance = {
     arithmetic: 'How it adds up',
     estimate: 'Maintenance estimate',
     forGoal: 'For your goal',
-    forGoalSum: '{{rate}} × {{energy}} kcal per {{unit}} ÷ 7',
+    forGoalSum: '{{rate}} × {{energy}} kcal per {{unit}}\u00a0÷\u00a07',
     raised: 'Raised to your resting estimate',
     raisedWhy: 'Never less than {{kcal}}',
     total: 'Daily target',
