@@ -66,7 +66,7 @@ function Plot({
       color1={palette.chartLine}
       thickness1={3}
       dataPointsColor1={palette.chartLine}
-      hideDataPoints1={readings !== undefined || points.length > MAX_DOTTED_POINTS}
+      hideDataPoints1={points.length > (readings || first.band ? 1 : MAX_DOTTED_POINTS)}
       color2="transparent"
       dataPointsColor2={palette.secondaryText}
       dataPointsRadius2={2.5}

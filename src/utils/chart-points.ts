@@ -24,10 +24,11 @@ export function thinOut<T>(points: readonly T[], limit: number): T[] {
 
 /** Round axis values that enclose the data, from the lowest up. */
 export function axisTicks(values: readonly number[]): number[] {
-  const [low, high] = [Math.min(...values), Math.max(...values)];
-  // A tiny difference must not fill the chart.
-  const span = Math.max(high - low, Math.abs(high) * (high === low ? 0.1 : 0.01));
-  const roughStep = (span || 1) / 3;
+  const [least, most] = [Math.min(...values), Math.max(...values)];
+  // The margin keeps dots off the edges, and a tiny difference from filling the chart.
+  const margin = Math.max((most - least) * 0.04, Math.abs(most) * (most === least ? 0.02 : 0.002)) || 1;
+  const [low, high] = [least >= 0 ? Math.max(0, least - margin) : least - margin, most + margin];
+  const roughStep = (high - low) / 4;
   const magnitude = 10 ** Math.floor(Math.log10(roughStep));
   const step = [1, 2, 5, 10].map((factor) => factor * magnitude).find((size) => size >= roughStep)!;
   const first = Math.floor(low / step);
