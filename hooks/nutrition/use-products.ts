@@ -15,7 +15,7 @@ import {
   type Finding,
   type ProductSources,
 } from '@/services/nutrition/products';
-import { readRemoteConfig } from '@/services/remote/config';
+import { OPEN_FOOD_FACTS } from '@/services/remote/config';
 import { createOpenFoodFacts } from '@/services/remote/open-food-facts';
 import { getRuntime } from '@/services/runtime';
 import type { Product, ProductCatalog } from '@/src/types/products';
@@ -30,8 +30,7 @@ let openFoodFacts: ProductCatalog | undefined;
 /** One client serves the whole app, since it counts the requests. */
 function productSources(): ProductSources {
   const { db, clock } = getRuntime();
-  const { openFoodFacts: addresses, userAgent } = readRemoteConfig();
-  const client = (openFoodFacts ??= createOpenFoodFacts({ ...addresses, userAgent, clock }));
+  const client = (openFoodFacts ??= createOpenFoodFacts({ ...OPEN_FOOD_FACTS, clock }));
   const products: ProductCatalog = {
     search: client.search,
     lookUp: (barcode) =>

@@ -6,7 +6,7 @@ import { showError, showToast } from '@/hooks/ui/use-toast';
 import { pickFile } from '@/services/device/pick-file';
 import { stageDatabase } from '@/services/device/staged-database';
 import { downloadCatalog } from '@/services/remote/catalog-download';
-import { readRemoteConfig } from '@/services/remote/config';
+import { CATALOG_ADDRESSES } from '@/services/remote/config';
 import { getRuntime } from '@/services/runtime';
 import { countInstalled, installCatalog } from '@/services/transfer/catalogs/install';
 import { i18n } from '@/src/i18n/i18n';
@@ -43,7 +43,7 @@ export const useInstalledCounts = (): UseQueryResult<Record<CatalogId, number>> 
   });
 
 export const addressOf = (id: CatalogId): string =>
-  useInstalls.getState()[id].address ?? readRemoteConfig().catalogs[id];
+  useInstalls.getState()[id].address ?? CATALOG_ADDRESSES[id];
 
 async function install(id: CatalogId, open: (signal: AbortSignal) => Promise<CatalogFile>): Promise<void> {
   if (useInstalls.getState()[id].running) return;

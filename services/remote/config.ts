@@ -1,21 +1,13 @@
-import Constants from 'expo-constants';
 import { Platform } from 'react-native';
-import { z } from 'zod';
+// Read directly: expo-constants' copy for the web stays in Metro's cache after the file has changed.
+import app from '@/app.json';
 
-const extraSchema = z.object({
-  /** An e-mail or web address at which Open Food Facts can reach the app's publisher. */
-  contact: z.string(),
-  openFoodFacts: z.object({ productUrl: z.url(), searchUrl: z.url() }),
-  catalogs: z.object({ bls: z.url(), exercises: z.url() }),
-});
+const { extra, slug, version } = app.expo;
 
-export type RemoteConfig = z.infer<typeof extraSchema> & { userAgent: string | null };
-
-/** The addresses under `extra` in app.json. */
-export function readRemoteConfig(): RemoteConfig {
-  const { extra, slug, version } = Constants.expoConfig!;
-  const config = extraSchema.parse(extra);
-  const userAgent = `${slug}/${version}${config.contact && ` (${config.contact})`}`;
+export const OPEN_FOOD_FACTS = {
+  ...extra.openFoodFacts,
   // A page may not set its own.
-  return { ...config, userAgent: Platform.OS === 'web' ? null : userAgent };
-}
+  userAgent: Platform.OS === 'web' ? null : `${slug}/${version}${extra.contact && ` (${extra.contact})`}`,
+};
+
+export const CATALOG_ADDRESSES = extra.catalogs;
