@@ -17,7 +17,7 @@ export const bodyweight = {
   rate: '{{change}} a week',
   asOf: 'on {{date}}',
   recently: 'up to 3 weeks back',
-  needsWeek: 'needs a week of weigh-ins',
+  needsWeek: 'needs a week of data',
   empty: 'No weigh-ins yet. Add one, and your trend starts here.',
   emptyRange: 'No weigh-ins in this range.',
   chart: 'Dots are weigh-ins. The line is the trend: {{change}} since {{date}}.',
