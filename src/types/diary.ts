@@ -65,3 +65,22 @@ export interface FoodEntry extends Helping, MealSlot {
   origin: EntryOrigin;
   createdAt: Instant;
 }
+
+export interface DiaryMeal {
+  meal: Meal;
+  entries: FoodEntry[];
+  /** What an empty meal held on the day before. */
+  dayBefore: { names: string[]; kcal: number | null } | null;
+}
+
+export interface DiaryDay {
+  date: LocalDate;
+  meals: DiaryMeal[];
+  targets: Targets | null;
+}
+
+/** Something to log, at the amount that one tap logs. */
+export interface Offer {
+  edible: Edible;
+  quantity: Quantity;
+}

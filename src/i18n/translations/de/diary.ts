@@ -117,13 +117,11 @@ export const diary: Translation<typeof english> = {
     atLeast: '≥ heißt: Nicht alle Einträge geben diesen Nährstoff an.',
   },
   add: {
-    title: 'Essen eintragen',
     search: 'Lebensmittel suchen',
     scan: 'Barcode scannen',
     lists: 'Liste',
     usual: 'Üblich',
     favourites: 'Favoriten',
-    usualAt: 'Üblich · {{meal}}',
     otherRecent: 'Aus anderen Mahlzeiten',
     log: '{{name}} eintragen, {{amount}}',
     chooseAmount: '{{name}}, Menge wählen',
@@ -136,7 +134,7 @@ export const diary: Translation<typeof english> = {
     noUsualTitle: 'Suche dein erstes Lebensmittel',
     noUsual: 'Was du einträgst, steht danach hier und lässt sich mit einem Tipp wiederholen.',
     noFavouritesTitle: 'Noch keine Favoriten',
-    noFavourites: 'Öffne ein Lebensmittel und tippe auf den Stern.',
+    noFavourites: 'Öffne ein Lebensmittel und tippe auf Favorit.',
     dayTotal: 'Tag {{total}}',
   },
   quick: {

@@ -114,13 +114,11 @@ export const diary = {
     atLeast: '≥ means that some entries do not state this nutrient.',
   },
   add: {
-    title: 'Add food',
     search: 'Search foods',
     scan: 'Scan barcode',
     lists: 'List',
     usual: 'Usual',
     favourites: 'Favourites',
-    usualAt: 'Usual · {{meal}}',
     otherRecent: 'From other meals',
     log: 'Log {{name}}, {{amount}}',
     chooseAmount: '{{name}}, choose amount',
@@ -133,7 +131,7 @@ export const diary = {
     noUsualTitle: 'Search for your first food',
     noUsual: 'What you log appears here, ready to repeat with one tap.',
     noFavouritesTitle: 'No favourites yet',
-    noFavourites: 'Open a food and tap its star.',
+    noFavourites: 'Open a food and tap Favourite.',
     dayTotal: 'Day {{total}}',
   },
   quick: {

@@ -1,0 +1,110 @@
+import { router } from 'expo-router';
+import Apple from 'lucide-react-native/icons/apple';
+import CookingPot from 'lucide-react-native/icons/cooking-pot';
+import Tag from 'lucide-react-native/icons/tag';
+import { memo, useCallback, useMemo, useState, type ReactElement, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ListRow, RowGroup } from '@/components/ui/ListRow';
+import { Screen } from '@/components/ui/Screen';
+import { TextButton } from '@/components/ui/TextButton';
+import { logFoods, logQuickAdd, useDiaryDay } from '@/hooks/nutrition/diary/use-diary';
+import { useFormat } from '@/hooks/ui/use-format';
+import { useToday } from '@/hooks/ui/use-now';
+import type { FoodEntry, MealSlot, Offer } from '@/src/types/diary';
+import { LogOfferSheet } from './LogFoodSheet';
+import { MealTally } from './MealTally';
+import { OfferFinder } from './OfferFinder';
+import { QuickAddSheet } from './QuickAddSheet';
+
+const OtherWays = memo(function OtherWays({ date, meal, query }: MealSlot & { query: string }): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <RowGroup>
+      <ListRow
+        icon={Tag}
+        title={query ? t('diary.add.createNamed', { name: query }) : t('diary.add.newFood')}
+        onPress={() => router.navigate({ pathname: '/food/edit', params: { date, meal, name: query } })}
+      />
+      {!query && (
+        <ListRow
+          icon={CookingPot}
+          title={t('diary.recipes.new')}
+          onPress={() => router.navigate('/recipes/edit')}
+        />
+      )}
+      {!query && (
+        <ListRow icon={Apple} title={t('diary.day.myFoods')} onPress={() => router.navigate('/food/mine')} />
+      )}
+    </RowGroup>
+  );
+});
+
+/** One tap logs a food, and the screen stays open for the next. `tools` go beside the search field. */
+export function AddFood({
+  date,
+  meal,
+  query,
+  tools,
+}: MealSlot & { query: string; tools: ReactNode }): ReactElement {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const today = useToday();
+  const { data: day } = useDiaryDay(date);
+  const [opened, setOpened] = useState<Offer | 'quick' | null>(null);
+  const [lastId, setLastId] = useState<string | null>(null);
+  const remember = useCallback((logged: FoodEntry[] | null): boolean => {
+    if (logged) setLastId(logged[0]!.id);
+    return logged !== null;
+  }, []);
+  const take = useCallback(
+    (offer: Offer) => logFoods({ date, meal, origin: 'manual', items: [offer] }).then(remember),
+    [date, meal, remember],
+  );
+  const loggedIds = useMemo(
+    () =>
+      day?.meals
+        .find((part) => part.meal === meal)
+        ?.entries.flatMap(({ foodId, recipeId }) => foodId ?? recipeId ?? []),
+    [day, meal],
+  );
+  const close = (): void => setOpened(null);
+  const mealName = t(`diary.meals.${meal}`);
+  return (
+    <Screen
+      title={date === today ? mealName : `${mealName}, ${format.date(date, 'dayMonth')}`}
+      scroll={false}
+      actions={
+        <TextButton tone="onHeader" title={t('diary.quick.title')} onPress={() => setOpened('quick')} />
+      }
+      footer={<MealTally day={day} meal={meal} lastId={lastId} />}
+    >
+      <OfferFinder
+        key={query}
+        meal={meal}
+        firstQuery={query}
+        loggedIds={loggedIds}
+        tools={tools}
+        extras={(typed) => <OtherWays date={date} meal={meal} query={typed} />}
+        onOpen={setOpened}
+        onTake={take}
+      />
+      {opened === 'quick' ? (
+        <QuickAddSheet
+          onSave={(values) => logQuickAdd({ date, meal }, values).then(remember)}
+          onClose={close}
+        />
+      ) : (
+        opened && (
+          <LogOfferSheet
+            offer={opened}
+            date={date}
+            meal={meal}
+            origin="manual"
+            onClose={close}
+            onLogged={({ id }) => setLastId(id)}
+          />
+        )
+      )}
+    </Screen>
+  );
+}
