@@ -12,8 +12,9 @@ const NOT_HOUSEHOLD =
 
 function shortName({ name, amount }: UsdaPortion): string {
   const plain = name
-    .replace(/\(.*\)?/, '')
+    .replace(/ ?\(.*/, '')
     .replace(/,? (bone (and skin )?removed|(excluding|without|with) refuse).*/, '')
+    .replace(/^(?:Potato )?(small|medium|large)( [\d-].* in\b.*)?$/, '$1')
     .replace(/^serving .*/, 'serving')
     .replace(/tablespoons?/i, 'tbsp')
     .replace(/teaspoons?/i, 'tsp')

@@ -24,6 +24,9 @@ const HABIT_BOOST = 0.25;
 /** BLS codes that begin with X or Y are composite dishes. */
 const BLS_DISH = /(^|\W)[XY]\w{6}$/;
 
+/** The "2" of "2 eggs" would otherwise find only names that hold a 2. */
+const LEADING_AMOUNT = /^\s*[\d.,/]+ ?(g|ml|oz|x)? +(?=[a-zäöü])/i;
+
 export const indexPersonal = (names: readonly PersonalName[]): Promise<Matcher<PersonalName>> =>
   createMatcherInSlices(names, {
     textsOf: ({ texts }) => texts,
@@ -40,7 +43,9 @@ export const indexBls = (names: readonly BlsName[]): Promise<Matcher<BlsName>> =
 /** The ids of the best foods and recipes of all three indexes. */
 export function rankFoods({ personal, bundled, bls }: FoodIndexes, query: string, limit: number): string[] {
   const idsFrom = <T>(index: Matcher<T>, idOf: (item: T) => string): Match<string>[] =>
-    index.match(query, limit).map((match) => ({ ...match, item: idOf(match.item) }));
+    index
+      .match(query.replace(LEADING_AMOUNT, ''), limit)
+      .map((match) => ({ ...match, item: idOf(match.item) }));
   const matches = [
     ...idsFrom(personal, ({ id }) => id),
     ...idsFrom(bundled, (row) => row[0]),
