@@ -52,15 +52,17 @@ export class Vocabulary {
     offer(this.tree.get(stem), 1, 0);
     const isKnown = found.size > 0;
     offerCompletions(typed, 0);
+    // Looking two edits far is the dearest step, and needless for a word that is only unfinished.
+    const maxEdits = found.size === 0 && word.length >= TWO_TYPOS_LENGTH ? 2 : 1;
     if (word.length >= MIN_TYPO_LENGTH) {
       // German writes "Magerquark" as one word, and English "strawberry".
-      for (const term of this.terms) {
+      this.terms.forEach((term) => {
         if (term.stem.indexOf(stem, MIN_PART_LENGTH) > 0) offer(term, 0.5, 0.5);
-      }
+      });
       if (!isKnown && !/\d/.test(word)) {
         for (const swapped of swapsOf(word)) offer(this.tree.get(stemOf(swapped)), 1, 1);
         for (const spelling of new Set([stem, typed])) {
-          const near = this.tree.fuzzyGet(spelling, word.length >= TWO_TYPOS_LENGTH ? 2 : 1);
+          const near = this.tree.fuzzyGet(spelling, maxEdits);
           // People rarely get the first letter wrong, and leave letters out more often than they add them.
           near.forEach(([term, edits]) =>
             offer(

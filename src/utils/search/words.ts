@@ -18,7 +18,7 @@ export const foldUmlauts = (word: string): string => word.replace(/([aou])e/g, '
 
 /** The first that fits applies. They need only give a singular and its plural the same stem. */
 const ENDINGS: [RegExp, string][] = [
-  [/([^aeiou])(ies?|y)$/, '$1i'],
+  [/([^aeiou])(ies?|ys?)$/, '$1i'],
   [/(ch|sh|ss|x)es?$/, '$1'],
   [/(l|ea|oa)ves$/, '$1f'],
   [/(..[^s])s$/, '$1'],
