@@ -2,8 +2,10 @@ import { eq, sql, type SQL } from 'drizzle-orm';
 import { insertAll } from '@/src/db/bulk';
 import type { Tx } from '@/src/db/client';
 import { routineItems, routines } from '@/src/db/schema/routines';
+import type { RoutineDraft } from '@/src/types/routines';
 import type { Routine } from '@/src/types/training';
 import { groupBy } from '@/src/utils/collections';
+import type { Core } from '../core';
 
 /** Oldest first. */
 export async function readRoutines(tx: Tx, where?: SQL): Promise<Routine[]> {
@@ -39,4 +41,14 @@ export async function writeRoutine(tx: Tx, { id, name, note, createdAt, items }:
     routineItems,
     items.map((item, position) => ({ ...item, routineId: id, position })),
   );
+}
+
+/** Creates a routine, or replaces the one with this id. */
+export function saveRoutine({ db, clock, newId }: Core, draft: RoutineDraft, id = newId()): Promise<void> {
+  return db.write((tx) => writeRoutine(tx, { ...draft, id, createdAt: clock.now() }));
+}
+
+/** It leaves its plans; its workouts stay. */
+export async function deleteRoutine({ db }: Core, id: string): Promise<void> {
+  await db.write((tx) => tx.delete(routines).where(eq(routines.id, id)));
 }
