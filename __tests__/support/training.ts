@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import type { Exercise, Lift, Workout, WorkoutSet } from '@/src/types/training';
+import type { Exercise, Lift, Routine, Workout, WorkoutSet } from '@/src/types/training';
 import { HOUR_MS, localDateOf, utcOffsetAt } from '@/src/utils/local-day';
 import { TEST_NOW } from './core';
 
@@ -78,3 +78,20 @@ export function aWorkout(lifts: Lift[], changes: Partial<Workout> = {}): Workout
     ...changes,
   };
 }
+
+/** Each exercise as 3 × 8–12. */
+export const aRoutine = (exerciseIds: string[], changes: Partial<Routine> = {}): Routine => ({
+  id: randomUUID(),
+  name: 'Upper',
+  note: null,
+  createdAt: TEST_NOW,
+  items: exerciseIds.map((exerciseId) => ({
+    exerciseId,
+    targetSets: 3,
+    targetReps: '8-12',
+    restSec: null,
+    supersetGroup: null,
+    note: null,
+  })),
+  ...changes,
+});

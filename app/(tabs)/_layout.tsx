@@ -8,6 +8,7 @@ import { useTranslation } from 'react-i18next';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Icon } from '@/components/ui/Icon';
 import { fontFamilies } from '@/constants/typography';
+import { useResumeOnLaunch } from '@/hooks/training/use-resume-on-launch';
 import { usePalette } from '@/hooks/ui/use-palette';
 
 const TABS = [
@@ -19,6 +20,7 @@ const TABS = [
 
 export default function TabsLayout(): ReactElement {
   const { t } = useTranslation();
+  useResumeOnLaunch();
   const palette = usePalette();
   const { bottom } = useSafeAreaInsets();
   return (

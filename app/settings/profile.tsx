@@ -5,20 +5,13 @@ import { Button } from '@/components/ui/Button';
 import { Screen } from '@/components/ui/Screen';
 import { saveProfile, useProfileForm } from '@/hooks/settings/use-profile-form';
 import { useSettings } from '@/hooks/settings/use-settings';
-import { goBack } from '@/hooks/ui/go-back';
-import { useUnsavedGuard } from '@/hooks/ui/use-unsaved-guard';
-import type { Profile } from '@/src/types/core';
+import { useSaveAndLeave } from '@/hooks/ui/use-unsaved-guard';
 
 export default function ProfileScreen(): ReactElement {
   const { t } = useTranslation();
   const { units } = useSettings();
   const form = useProfileForm(units);
-  const releaseGuard = useUnsavedGuard(form.formState.isDirty);
-  const save = async (profile: Profile): Promise<void> => {
-    if (!(await saveProfile(profile)).ok) return;
-    releaseGuard();
-    goBack();
-  };
+  const save = useSaveAndLeave(form.formState.isDirty, saveProfile);
   return (
     <Screen
       title={t('settings.profile.title')}

@@ -4,6 +4,7 @@ import { memo, type ReactElement, type Ref } from 'react';
 import { useTranslation } from 'react-i18next';
 import { TextInput, View, type TextInputProps } from 'react-native';
 import { usePalette } from '@/hooks/ui/use-palette';
+import { useStableHandler } from '@/hooks/ui/use-stable-handler';
 import { FieldError } from './Field';
 import { Icon, type Glyph } from './Icon';
 import { Text } from './Text';
@@ -58,10 +59,11 @@ export function Stepper({
   ...props
 }: StepperProps): ReactElement {
   const { t } = useTranslation();
+  const step = useStableHandler(onStep);
   return (
     <View className={`gap-1 ${className}`}>
       <View className={`flex-row rounded-xl border bg-page ${error ? 'border-danger' : 'border-border'}`}>
-        <StepButton icon={Minus} label={t('common.decrease', { label })} direction={-1} onStep={onStep} />
+        <StepButton icon={Minus} label={t('common.decrease', { label })} direction={-1} onStep={step} />
         <View className="min-w-0 flex-1">
           <TextInput
             aria-label={label}
@@ -80,7 +82,7 @@ export function Stepper({
             </Text>
           </View>
         </View>
-        <StepButton icon={Plus} label={t('common.increase', { label })} direction={1} onStep={onStep} />
+        <StepButton icon={Plus} label={t('common.increase', { label })} direction={1} onStep={step} />
       </View>
       {error ? <FieldError text={error} /> : null}
     </View>

@@ -1,4 +1,6 @@
+import { router } from 'expo-router';
 import { defineAction } from '@/hooks/data/action';
+import { goBack } from '@/hooks/ui/go-back';
 import { ask, askToConfirm } from '@/hooks/ui/use-dialog';
 import { currentTime } from '@/hooks/ui/use-now';
 import { deleteWorkout } from '@/services/training/delete-workout';
@@ -12,7 +14,7 @@ import { finished, isForgotten, lastActivityOf, tickAll } from '@/src/utils/trai
 import { syncRestAlert } from './rest-alert';
 import { editWorkout } from './workout-store';
 
-export const removeWorkout = defineAction(
+const removeWorkout = defineAction(
   ['workouts', 'activeWorkout', 'photos'],
   async (runtime, workout: Workout) => {
     await deleteWorkout(runtime, workout.id);
@@ -20,7 +22,12 @@ export const removeWorkout = defineAction(
   },
 );
 
-export async function discardWorkout(workout: Workout): Promise<boolean> {
+/** An edit that changes nothing waits for those under way, and returns their result. */
+const settledWorkout = (id: string): Promise<Workout | null> => editWorkout(id, (current) => current);
+
+export async function discardWorkout(id: string): Promise<boolean> {
+  const workout = await settledWorkout(id);
+  if (!workout) return false;
   const count = setsOf(workout).filter(({ done }) => done).length;
   const confirmed = await askToConfirm({
     title: i18n.t('workout.discard.title'),
@@ -41,7 +48,7 @@ export function describeMoment(at: Instant): string {
 /** Null when cancelled. */
 async function chooseEnd(workout: Workout): Promise<Instant | null> {
   const [now, lastSetAt] = [currentTime(), lastActivityOf(workout)];
-  if (!isForgotten(workout, now)) return now;
+  if (!isForgotten(lastSetAt, now)) return now;
   const choice = await ask({
     title: i18n.t('workout.forgotten.title'),
     message: i18n.t('workout.forgotten.message', { moment: describeMoment(lastSetAt) }),
@@ -71,12 +78,11 @@ function askAboutUnticked(count: number, othersTicked: boolean): Promise<'skip' 
 
 /** Asks only what is open: unticked sets, an empty workout, or one that was left running. */
 export async function finishWorkout(id: string, endAt?: Instant): Promise<'finished' | 'discarded' | null> {
-  // An edit that changes nothing waits for those under way, and returns their result.
-  const workout = await editWorkout(id, (current) => current);
+  const workout = await settledWorkout(id);
   if (workout?.status !== 'active') return null;
   const anyTicked = setsOf(workout).some(({ done }) => done);
   const open = setsOf(workout).filter((set) => !set.done && isFilled(set));
-  if (!anyTicked && open.length === 0) return (await discardWorkout(workout)) ? 'discarded' : null;
+  if (!anyTicked && open.length === 0) return (await discardWorkout(id)) ? 'discarded' : null;
 
   const answer = open.length > 0 ? await askAboutUnticked(open.length, anyTicked) : 'skip';
   if (answer === null) return null;
@@ -87,4 +93,10 @@ export async function finishWorkout(id: string, endAt?: Instant): Promise<'finis
   return (
     (await editWorkout(id, (current) => finished(tickAll(current, ticked, endedAt), endedAt))) && 'finished'
   );
+}
+
+export async function finishAndShowSummary(id: string, endAt?: Instant): Promise<void> {
+  const outcome = await finishWorkout(id, endAt);
+  if (outcome === 'finished') router.replace(`/session/summary?id=${id}`);
+  if (outcome === 'discarded') goBack();
 }

@@ -43,7 +43,7 @@ async function makeRoom(): Promise<boolean> {
   });
   if (choice === 'resume') openWorkout(active.id);
   if (choice === 'finish') return (await finishWorkout(active.id)) !== null;
-  return choice === 'discard' && discardWorkout(active);
+  return choice === 'discard' && discardWorkout(active.id);
 }
 
 export async function startWorkout(source: service.WorkoutSource): Promise<void> {

@@ -7,7 +7,7 @@ import type { Exercise, RecordKind, SetType, SetValues, Workout, WorkoutSet } fr
 import { formatClock, formatterFor } from '@/src/utils/format';
 import { MINUTE_MS } from '@/src/utils/local-day';
 import { exerciseName, unitOf } from '@/src/utils/training/exercise-rules';
-import { distanceUnitOf, shownValue } from '@/src/utils/training/measures';
+import { distanceUnitOf, shownIn, shownValue, type Measure } from '@/src/utils/training/measures';
 
 export interface TrainingText {
   exercise(exercise: Pick<Exercise, 'name' | 'nameDe'>): string;
@@ -23,6 +23,14 @@ export interface TrainingText {
   setType(type: SetType): string;
   /** "W", "F" or "D", or the number of a working set. */
   setMark(type: SetType, number: number): string;
+  /** "Set 2" or "Warm-up 1" */
+  setTitle(type: SetType, number: number): string;
+  /** The exercise and the set's title, for screen readers. */
+  setName(exercise: Exercise, type: SetType, number: number): string;
+  /** One of a set's two numbers, without its unit. */
+  measure(set: SetValues, measure: Measure): string;
+  /** "kg", "+kg" for added load, "−kg" for assistance, "reps"… */
+  measureUnit(measure: Measure): string;
   /** "1 h 5 min" */
   duration(ms: number): string;
   /** In the app's own unit, without decimals. */
@@ -54,7 +62,14 @@ function trainingText(t: TFunction, locale: string, units: WeightUnit): Training
     ];
     return [load, amounts.filter(Boolean).join(' · ')].filter(Boolean).join(short ? '×' : ' × ') || '–';
   };
+  const setTitle = (type: SetType, number: number): string =>
+    `${type === 'warmup' || type === 'drop' ? t(`workout.setTypes.${type}`) : t('workout.columns.set')} ${number}`;
   return {
+    setTitle,
+    setName: (exercise, type, number) => `${exerciseName(exercise, locale)}, ${setTitle(type, number)}`,
+    measure: (set, measure) => format.editable(shownIn(set, measure)) || '–',
+    measureUnit: ({ kind, unit }) =>
+      `${kind === 'added' ? '+' : kind === 'assistance' ? '−' : ''}${t(`workout.units.${unit}`)}`,
     exercise: (exercise) => exerciseName(exercise, locale),
     workoutTitle: ({ name }) => name ?? t('workout.untitled'),
     unit: (exercise) => unitOf(exercise, units),

@@ -1,4 +1,4 @@
-import { useEffect, useState } from 'react';
+import { useCallback, useEffect, useState } from 'react';
 import { AppState } from 'react-native';
 import { getRuntime } from '@/services/runtime';
 import type { Instant, LocalDate } from '@/src/types/core';
@@ -27,3 +27,9 @@ const dayOf = (now: Instant): LocalDate => localDateOf(now);
 
 /** Follows midnight and changes of time zone. */
 export const useToday = (): LocalDate => useClockValue(dayOf, 5000);
+
+export const useSecondsSince = (start: Instant): number =>
+  useClockValue(
+    useCallback((now) => Math.floor((now - start) / 1000), [start]),
+    250,
+  );

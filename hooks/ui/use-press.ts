@@ -1,4 +1,4 @@
-import { useRef, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { vibrate, type HapticEffect } from '@/services/device/haptics';
 
 export type Haptic = HapticEffect;
@@ -28,4 +28,14 @@ export function usePress(onPress: () => unknown, haptic?: Haptic): { press: () =
       });
   };
   return { press, busy };
+}
+
+/** True for the length of a double tap: for a control that takes the place of the one just pressed. */
+export function useRecentlyMounted(): boolean {
+  const [recent, setRecent] = useState(true);
+  useEffect(() => {
+    const timer = setTimeout(() => setRecent(false), DOUBLE_TAP_MS);
+    return () => clearTimeout(timer);
+  }, []);
+  return recent;
 }

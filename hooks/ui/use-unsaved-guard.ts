@@ -2,6 +2,7 @@ import { useNavigation } from 'expo-router';
 import { usePreventRemove } from 'expo-router/react-navigation';
 import { useRef } from 'react';
 import { i18n } from '@/src/i18n/i18n';
+import { goBack } from './go-back';
 import { askToConfirm } from './use-dialog';
 
 export const askToDiscard = (): Promise<boolean> =>
@@ -22,5 +23,18 @@ export function useUnsavedGuard(dirty: boolean): () => void {
   });
   return () => {
     released.current = true;
+  };
+}
+
+/** A form screen's submit handler: it leaves once the save has succeeded, and guards the form until then. */
+export function useSaveAndLeave<T>(
+  dirty: boolean,
+  save: (values: T) => Promise<{ ok: boolean }>,
+): (values: T) => Promise<void> {
+  const releaseGuard = useUnsavedGuard(dirty);
+  return async (values) => {
+    if (!(await save(values)).ok) return;
+    releaseGuard();
+    goBack();
   };
 }

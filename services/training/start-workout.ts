@@ -1,4 +1,6 @@
+import { eq } from 'drizzle-orm';
 import type { Tx } from '@/src/db/client';
+import { sessions } from '@/src/db/schema/workouts';
 import type { Instant, LocalDate } from '@/src/types/core';
 import type { Lift, Prescription, Workout } from '@/src/types/training';
 import { HOUR_MS, instantOf, localDateOf, utcOffsetAt } from '@/src/utils/local-day';
@@ -14,7 +16,8 @@ import {
 } from '@/src/utils/training/workout-context';
 import { NO_TIMERS } from '@/src/utils/training/workout-edits';
 import type { Core } from '../core';
-import { readActiveWorkoutId, readWorkout } from './read-workouts';
+import { readPhotoRows } from './photos';
+import { readActiveWorkoutId, readWorkout, readWorkouts } from './read-workouts';
 import { readRoutine } from './routines';
 import { readWorkoutContext } from './workout-context';
 import { insertWorkouts, updateWorkout } from './write-workouts';
@@ -125,5 +128,14 @@ export function resumeWorkout({ db }: Core, id: string): Promise<Workout> {
     const resumed: Workout = { ...stored, status: 'active', endedAt: null };
     await updateWorkout(tx, stored, resumed);
     return resumed;
+  });
+}
+
+/** Deletes a finished workout only if it holds nothing at all. */
+export function deleteIfBlank({ db }: Core, id: string): Promise<void> {
+  return db.write(async (tx) => {
+    const [workout] = await readWorkouts(tx, [id]);
+    if (workout?.status !== 'finished' || workout.lifts.length > 0 || workout.name || workout.note) return;
+    if ((await readPhotoRows(tx, id)).length === 0) await tx.delete(sessions).where(eq(sessions.id, id));
   });
 }

@@ -10,6 +10,7 @@ import { isCutting } from '../body/weight-trend';
 import { readExercises } from './exercises';
 import { readBestsBefore, readBodyweights } from './lift-results';
 import { readLifts } from './read-workouts';
+import { readRoutine } from './routines';
 
 export type Occasion = Pick<Workout, 'routineId' | 'startedAt' | 'date'>;
 
@@ -78,5 +79,6 @@ export async function readWorkoutContext(
     backgrounds: await readBackgrounds(tx, exerciseIds, occasion),
     bodyweightKg: (await readBodyweights(tx, [occasion.date]))[occasion.date] ?? null,
     cutting: await isCutting(tx, occasion.date),
+    routine: occasion.routineId === null ? null : await readRoutine(tx, occasion.routineId),
   };
 }

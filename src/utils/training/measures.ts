@@ -1,5 +1,5 @@
 import { setLimits } from '@/constants/limits';
-import type { NumberRange, WeightUnit } from '@/src/types/core';
+import type { Instant, NumberRange, WeightUnit } from '@/src/types/core';
 import type { Exercise, SetValues } from '@/src/types/training';
 import { clamp, limitsIn, METRES_PER_MILE, roundTo, toKg } from '../units';
 import { stepOf } from './exercise-rules';
@@ -114,3 +114,7 @@ export function missingMeasure(set: SetValues, measures: readonly Measure[]): Me
   const empty = measures.filter(({ field }) => set[field] === null);
   return empty.find(({ required }) => required) ?? (empty.length === measures.length ? empty[0] : undefined);
 }
+
+/** What a stopwatch shows when it is stopped. */
+export const timedSeconds = (startedAt: Instant, now: Instant): number =>
+  clamp(Math.floor((now - startedAt) / 1000), setLimits.durationSec);

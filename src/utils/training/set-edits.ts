@@ -1,10 +1,12 @@
 import type { WeightUnit } from '@/src/types/core';
-import type { Exercise, Lift, SetType, SetValues, WorkoutSet } from '@/src/types/training';
+import type { BarAndPlates, Exercise, Lift, SetType, SetValues, WorkoutSet } from '@/src/types/training';
 import { insertAt, moveItem } from '../collections';
+import { UserError } from '../messages';
 import { editedKg, fromKg, toKg } from '../units';
 import { repsInReserve } from './effort';
 import { plannedSet } from './prefill';
-import { isMainSet, loadFieldOf, type Suggestion, type Target } from './progression';
+import { isMainSet, loadFieldOf, type Suggestion } from './progression';
+import { warmUpsFor } from './warm-ups';
 
 export const changeSets = (lift: Lift, ids: readonly string[], changes: Partial<WorkoutSet>): Lift => ({
   ...lift,
@@ -42,32 +44,22 @@ export function moveSet(lift: Lift, setId: string, by: 1 | -1): Lift {
   return { ...lift, sets: moveItem(lift.sets, from, from + by) };
 }
 
-/** Replaces the warm-ups that are not ticked yet. */
+/** Replaces the unticked warm-ups with a ramp to the first working set. */
 export function withWarmUps(
   lift: Lift,
-  ramp: readonly Target[],
+  exercise: Exercise,
   unit: WeightUnit,
+  plates: BarAndPlates,
   newId: () => string,
 ): Lift {
   const kept = lift.sets.filter(({ type, done }) => type !== 'warmup' || done);
-  const reached = Math.max(
-    0,
-    ...kept.filter(({ type }) => type === 'warmup').map(({ weightKg }) => fromKg(weightKg ?? 0, unit)),
-  );
-  const added = ramp
+  const loadOf = (set?: WorkoutSet): number => fromKg(set?.weightKg ?? 0, unit);
+  const reached = Math.max(0, ...kept.filter(({ type }) => type === 'warmup').map(loadOf));
+  const added = warmUpsFor(loadOf(kept.find(isMainSet)), exercise, unit, plates)
     .filter(({ load }) => load > reached)
     .map(({ load, reps }) => plannedSet(newId(), 'warmup', { weightKg: toKg(load, unit), reps }));
-  return {
-    ...lift,
-    sets: insertAt(
-      kept,
-      Math.max(
-        0,
-        kept.findIndex(({ type }) => type !== 'warmup'),
-      ),
-      ...added,
-    ),
-  };
+  if (added.length === 0) throw new UserError('workout.lift.tooLightToWarmUp');
+  return { ...lift, sets: insertAt(kept, kept.findIndex(isMainSet), ...added) };
 }
 
 /** Fills the unticked working sets. Returns the same lift when they already hold the suggestion. */

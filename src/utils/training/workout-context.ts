@@ -1,7 +1,12 @@
 import type { LocalDate, WeightUnit } from '@/src/types/core';
-import type { Bests, Exercise, Lift, WorkoutSet } from '@/src/types/training';
+import type { Bests, Exercise, Lift, Routine, Workout, WorkoutSet } from '@/src/types/training';
+import { byId } from '../collections';
 import { daysBetween } from '../local-day';
-import { suggestNext, type PastLift, type Suggestion } from './progression';
+import { unitOf } from './exercise-rules';
+import { isMainSet, suggestNext, type PastLift, type Suggestion } from './progression';
+import { bestsOf, mergeBests } from './records';
+import { withSuggestion } from './set-edits';
+import { setsOf } from './volume';
 
 /** What was known about an exercise when a workout began. */
 export interface ExerciseBackground {
@@ -17,6 +22,7 @@ export interface WorkoutContext {
   backgrounds: Record<string, ExerciseBackground>;
   bodyweightKg: number | null;
   cutting: boolean;
+  routine: Routine | null;
 }
 
 /** How often the lift's exercise has come up before it: a second entry has its own history. */
@@ -52,4 +58,39 @@ export function suggestionFor(
     targetReps,
     cutting,
   });
+}
+
+/** What stood before the lift: earlier workouts, and earlier entries of its exercise in this one. */
+export function bestsBeforeLift(lifts: readonly Lift[], index: number, context: WorkoutContext): Bests {
+  const { exercise, bests } = context.backgrounds[lifts[index]!.exerciseId]!;
+  const earlier = lifts.slice(0, index).filter(({ exerciseId }) => exerciseId === exercise.id);
+  return earlier.length > 0
+    ? mergeBests(bests, bestsOf(setsOf({ lifts: earlier }), exercise, context.bodyweightKg))
+    : bests;
+}
+
+/** The suggestions that would change a lift whose working sets have not begun, each with the changed lift. */
+export function openSuggestions(
+  { lifts, date }: Workout,
+  { backgrounds, cutting }: WorkoutContext,
+  units: WeightUnit,
+): { suggestion: Suggestion; applied: Lift }[] {
+  return lifts.flatMap((lift, index) => {
+    const background = backgrounds[lift.exerciseId];
+    if (!background || lift.sets.some((set) => set.done && isMainSet(set))) return [];
+    const unit = unitOf(background.exercise, units);
+    const suggestion = suggestionFor(lift, background, {
+      date,
+      unit,
+      cutting,
+      occurrence: occurrenceOf(lifts, index),
+    });
+    const applied = suggestion && withSuggestion(lift, suggestion, background.exercise, unit);
+    return applied && applied !== lift ? { suggestion, applied } : [];
+  });
+}
+
+export function withAllSuggestions(workout: Workout, context: WorkoutContext, units: WeightUnit): Workout {
+  const changed = byId(openSuggestions(workout, context, units).map(({ applied }) => applied));
+  return { ...workout, lifts: workout.lifts.map((lift) => changed[lift.id] ?? lift) };
 }

@@ -1,7 +1,8 @@
 import type { Instant } from '@/src/types/core';
-import type { Lift, Workout } from '@/src/types/training';
+import type { Lift, Prescription, Workout } from '@/src/types/training';
 import { insertAt, moveItem } from '../collections';
 import { HOUR_MS, localDateOf } from '../local-day';
+import { isMainSet } from './progression';
 import { changeSets } from './set-edits';
 import { endsRound, setSequence } from './set-order';
 import { tidySupersets } from './supersets';
@@ -31,6 +32,12 @@ export const removeLift = (workout: Workout, liftId: string): Workout =>
 export function moveLift(workout: Workout, liftId: string, by: 1 | -1): Workout {
   const from = liftIndex(workout, liftId);
   return withLifts(workout, moveItem(workout.lifts, from, from + by));
+}
+
+/** The other exercise takes over the working sets that are left. */
+export function replacementPlan(old: Lift, exerciseId: string): Prescription {
+  const left = old.sets.filter((set) => isMainSet(set) && !set.done).length;
+  return { ...old, exerciseId, targetSets: left || old.targetSets };
 }
 
 /** Sets that are already ticked stay with the exercise they were done on. */
@@ -91,8 +98,8 @@ export function shiftRest(workout: Workout, seconds: number, now: Instant): Work
 export const lastActivityOf = (workout: Workout): Instant =>
   Math.max(workout.startedAt, ...setsOf(workout).map(({ completedAt }) => completedAt ?? 0));
 
-export const isForgotten = (workout: Workout, now: Instant): boolean =>
-  workout.status === 'active' && now - lastActivityOf(workout) >= FORGOTTEN_AFTER_MS;
+export const isForgotten = (lastActivity: Instant, now: Instant): boolean =>
+  now - lastActivity >= FORGOTTEN_AFTER_MS;
 
 /** Unticked sets stay, uncounted, so that resuming brings back the whole workout. */
 export const finished = (workout: Workout, endedAt: Instant): Workout => ({

@@ -15,6 +15,7 @@ export const onboarding: Translation<typeof english.onboarding> = {
 export const settings: Translation<typeof english.settings> = {
   units: 'Einheiten',
   language: 'Sprache',
+  exercises: 'Übungen',
   systemLanguage: 'System',
   sections: {
     general: 'Allgemein',

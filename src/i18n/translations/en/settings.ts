@@ -12,6 +12,7 @@ export const onboarding = {
 export const settings = {
   units: 'Units',
   language: 'Language',
+  exercises: 'Exercises',
   systemLanguage: 'System',
   sections: {
     general: 'General',
