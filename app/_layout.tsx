@@ -8,6 +8,7 @@ import { Onboarding } from '@/components/settings/Onboarding';
 import { FailurePage } from '@/components/ui/FailurePage';
 import { Overlays } from '@/components/ui/Overlays';
 import { queryClient } from '@/hooks/data/query-client';
+import { useReminderSync } from '@/hooks/nutrition/intake/use-reminder-sync';
 import { useSettings } from '@/hooks/settings/use-settings';
 import { useChosenLanguage, useStartup } from '@/hooks/settings/use-startup';
 import { usePalette } from '@/hooks/ui/use-palette';
@@ -34,6 +35,12 @@ export function ErrorBoundary({ retry }: ErrorBoundaryProps): ReactElement {
   );
 }
 
+/** Apart from the navigator, so that its re-renders stay its own. */
+function BackgroundWork(): null {
+  useReminderSync();
+  return null;
+}
+
 /** Onboarding stands in for the navigator, so no link gets past the disclaimer, and the link opens afterwards. */
 function Navigation(): ReactElement {
   useChosenLanguage();
@@ -43,6 +50,7 @@ function Navigation(): ReactElement {
     <>
       {disclaimerAccepted ? <Stack screenOptions={{ headerShown: false, contentStyle }} /> : <Onboarding />}
       <Overlays />
+      <BackgroundWork />
     </>
   );
 }

@@ -23,7 +23,7 @@ test('onboarding: a profile in pounds reads back as typed, and a bad field keeps
   await field(page, 'Birth year').fill('1994');
   await button(page, 'I understand').click();
   await tab(page, 'Settings').click();
-  await button(page, /^Profile/).click();
+  await button(page, 'Profile').click();
   await expect(field(page, 'Start weight (lb)')).toHaveValue('182.5');
 
   await field(page, 'Height (in)').fill('70');

@@ -1,24 +1,36 @@
-import { router } from 'expo-router';
+import Apple from 'lucide-react-native/icons/apple';
+import Download from 'lucide-react-native/icons/download';
+import Pill from 'lucide-react-native/icons/pill';
+import Scale from 'lucide-react-native/icons/scale';
+import Target from 'lucide-react-native/icons/target';
 import User from 'lucide-react-native/icons/user';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { GeneralSettings } from '@/components/settings/GeneralSettings';
-import { ListRow, RowGroup } from '@/components/ui/ListRow';
+import { SettingsLinks } from '@/components/settings/SettingsLinks';
+import { TrainingSettings } from '@/components/settings/TrainingSettings';
 import { Screen } from '@/components/ui/Screen';
+import { SectionLabel } from '@/components/ui/SectionLabel';
 
 export default function SettingsTab(): ReactElement {
   const { t } = useTranslation();
   return (
     <Screen tab title={t('common.tabs.settings')}>
       <GeneralSettings />
-      <RowGroup>
-        <ListRow
-          icon={User}
-          title={t('settings.profile.title')}
-          subtitle={t('settings.profile.summary')}
-          onPress={() => router.navigate('/settings/profile')}
-        />
-      </RowGroup>
+      <SectionLabel title={t('settings.sections.training')} />
+      <TrainingSettings />
+      <SectionLabel title={t('settings.sections.nutrition')} />
+      <SettingsLinks
+        links={[
+          { to: '/settings/profile', icon: User, title: t('settings.profile.title') },
+          { to: '/food/targets', icon: Target, title: t('diary.targets.title') },
+          { to: '/food/mine', icon: Apple, title: t('foods.mine.title') },
+          { to: '/supplements', icon: Pill, title: t('intake.supplements') },
+          { to: '/body', icon: Scale, title: t('bodyweight.title') },
+        ]}
+      />
+      <SectionLabel title={t('settings.sections.data')} />
+      <SettingsLinks links={[{ to: '/settings/catalogs', icon: Download, title: t('catalogs.title') }]} />
     </Screen>
   );
 }

@@ -33,6 +33,7 @@ export const settingsSchema = z.object({
   blsDownloaded: z.boolean().catch(false),
   supplementReminders: z.boolean().catch(false),
   healthRead: z.boolean().catch(false),
+  healthWrite: z.boolean().catch(false),
   aiEnabled: z.boolean().catch(false),
   aiProvider: z.enum(['none', 'ondevice', 'keyed']).catch('none'),
   statsOptIn: z.boolean().catch(false),

@@ -16,7 +16,7 @@ import { useFormat } from '@/hooks/ui/use-format';
 import { showToast } from '@/hooks/ui/use-toast';
 import type { Routine } from '@/src/types/training';
 import { isWorkSet, setsOf, volumeKg } from '@/src/utils/training/volume';
-import { BrokenRecords } from '../history/BrokenRecords';
+import { BrokenRecords } from '../progress/BrokenRecords';
 import { LiftReviewRow } from './LiftReviewRow';
 
 function RoutineOffer({ routine }: { routine: Routine }): ReactElement {

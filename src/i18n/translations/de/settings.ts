@@ -18,7 +18,6 @@ export const settings: Translation<typeof english.settings> = {
   exercises: 'Übungen',
   systemLanguage: 'System',
   sections: {
-    general: 'Allgemein',
     training: 'Training',
     nutrition: 'Ernährung und Körper',
     data: 'Deine Daten',
@@ -26,7 +25,6 @@ export const settings: Translation<typeof english.settings> = {
   },
   profile: {
     title: 'Profil',
-    summary: 'Geschlecht, Geburtsjahr, Größe und Startgewicht',
     purpose:
       'Dient der ersten Kalorienschätzung und der Wertung von Klimmzügen und Dips. Lass aus, was du möchtest.',
     sex: 'Geschlecht',

@@ -15,7 +15,6 @@ export const settings = {
   exercises: 'Exercises',
   systemLanguage: 'System',
   sections: {
-    general: 'General',
     training: 'Training',
     nutrition: 'Nutrition and body',
     data: 'Your data',
@@ -23,7 +22,6 @@ export const settings = {
   },
   profile: {
     title: 'Profile',
-    summary: 'Sex, birth year, height and start weight',
     purpose: 'Used for your first calorie estimate and to score pull-ups and dips. Skip whatever you like.',
     sex: 'Sex',
     male: 'Male',
