@@ -65,6 +65,7 @@ export const exercises: Translation<typeof english> = {
   unarchive: 'Aus dem Archiv holen',
   archived: '{{name}} ist archiviert. Der Verlauf bleibt.',
   deleted: '{{name}} gelöscht',
+  restored: '{{name}} steht wieder in der Liste',
   deleteTitle: '{{name}} löschen?',
   deleteMessage: 'Wenn ein Training oder eine Routine sie enthält, wird sie stattdessen archiviert.',
 };

@@ -63,6 +63,7 @@ export const exercises = {
   unarchive: 'Restore from archive',
   archived: '{{name}} is archived. Its history stays.',
   deleted: '{{name}} deleted',
+  restored: '{{name}} is back in the list',
   deleteTitle: 'Delete {{name}}?',
   deleteMessage: 'If a workout or routine uses it, it is archived instead.',
 };

@@ -1,0 +1,56 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useFieldArray, useForm, type UseFormReturn } from 'react-hook-form';
+import type { RoutineDraft } from '@/src/types/routines';
+import type { Exercise, RoutineItem } from '@/src/types/training';
+import { DEFAULT_REP_RANGE } from '@/src/utils/training/rep-range';
+import { tidySupersets } from '@/src/utils/training/supersets';
+import { routineSchema, type RoutineForm, type RoutineItemForm } from '@/src/validators/routine';
+
+export type ItemsEdit = (items: RoutineItemForm[]) => RoutineItemForm[];
+
+interface RoutineEditing {
+  form: UseFormReturn<RoutineForm, unknown, RoutineDraft>;
+  rows: (RoutineItemForm & { id: string })[];
+  /** Rearranges the exercises, keeping what was typed and leaving no broken superset. */
+  editItems(edit: ItemsEdit): void;
+}
+
+export const countsReps = ({ tracking }: Exercise): boolean => tracking !== 'time' && tracking !== 'distance';
+
+export const newItem = (exercise: Exercise): RoutineItemForm => ({
+  exerciseId: exercise.id,
+  targetSets: exercise.tracking === 'distance' ? '1' : '3',
+  targetReps: countsReps(exercise) ? `${DEFAULT_REP_RANGE.min}-${DEFAULT_REP_RANGE.max}` : '',
+  restSec: '',
+  supersetGroup: null,
+  note: '',
+});
+
+const typed = (item: RoutineItem): RoutineItemForm => ({
+  ...item,
+  targetSets: String(item.targetSets),
+  restSec: String(item.restSec ?? ''),
+  note: item.note ?? '',
+});
+
+export function useRoutineForm(routine?: RoutineDraft): RoutineEditing {
+  const form = useForm<RoutineForm, unknown, RoutineDraft>({
+    resolver: zodResolver(routineSchema),
+    defaultValues: {
+      name: routine?.name ?? '',
+      note: routine?.note ?? '',
+      items: routine?.items.map(typed) ?? [],
+    },
+  });
+  const { fields, replace } = useFieldArray({ control: form.control, name: 'items' });
+  const { isSubmitted } = form.formState;
+  return {
+    form,
+    rows: fields,
+    editItems(edit) {
+      replace(tidySupersets(edit(form.getValues('items'))));
+      // Errors are held by position, so they must follow their rows.
+      if (isSubmitted) void form.trigger('items');
+    },
+  };
+}
