@@ -16,7 +16,7 @@ export default function ScanScreen(): ReactElement {
   const searchByName = (): void => router.dismissTo({ pathname: '/food/add', params: { ...slot } });
   return (
     <Screen title={t('foods.scan.title')}>
-      <BarcodeScanner />
+      <BarcodeScanner slot={slot} />
       <Button
         title={t('foods.scan.searchInstead')}
         icon={Search}

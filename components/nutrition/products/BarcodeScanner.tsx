@@ -8,21 +8,24 @@ import { IconButton } from '@/components/ui/IconButton';
 import { Notice } from '@/components/ui/Notice';
 import { Skeleton } from '@/components/ui/QueryView';
 import { useBarcodeScan } from '@/hooks/nutrition/use-barcode-scan';
+import { goBack } from '@/hooks/ui/go-back';
 import { explainLoadError } from '@/src/i18n/i18n';
+import type { MealSlot } from '@/src/types/diary';
 import { labelOfFood } from '@/src/utils/nutrition/food-label';
+import { LogFoodSheet } from '../add/LogFoodSheet';
 import { BarcodeEntry } from './BarcodeEntry';
 import { FoodCamera } from './FoodCamera';
 import { LabelRow } from './LabelRow';
 import { ProductCredit } from './ProductCredit';
 import { ReviewSheet } from './ReviewSheet';
 
-export function BarcodeScanner(): ReactElement {
+export function BarcodeScanner({ slot }: { slot: MealSlot }): ReactElement {
   const { t } = useTranslation();
   const scan = useBarcodeScan();
   const { food, sheet } = scan;
   return (
     <>
-      <FoodCamera onBarcode={(sheet && sheet !== 'log') || scan.pending ? null : scan.sight} />
+      <FoodCamera onBarcode={sheet || scan.pending ? null : scan.sight} />
       {scan.pending && <Skeleton />}
       {scan.error && (
         <>
@@ -37,7 +40,7 @@ export function BarcodeScanner(): ReactElement {
       )}
       {food && (
         <Card flush>
-          <LabelRow label={labelOfFood(food)} onPress={scan.edit}>
+          <LabelRow label={labelOfFood(food)} onPress={() => scan.log(food)}>
             <IconButton
               icon={Pencil}
               label={t('foods.review.open', { name: food.name })}
@@ -48,6 +51,9 @@ export function BarcodeScanner(): ReactElement {
       )}
       <BarcodeEntry onSubmit={scan.lookUp} />
       {food?.source === 'off' && <ProductCredit />}
+      {food && sheet === 'log' && (
+        <LogFoodSheet food={food} {...slot} origin="barcode" onClose={scan.close} onLogged={goBack} />
+      )}
       {sheet && sheet !== 'log' && <ReviewSheet review={sheet} onClose={scan.close} onSaved={scan.log} />}
     </>
   );

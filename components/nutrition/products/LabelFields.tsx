@@ -12,15 +12,12 @@ import { Segments } from '@/components/ui/Segments';
 import { Text } from '@/components/ui/Text';
 import { TextButton } from '@/components/ui/TextButton';
 import { useEnergyWarning, type LabelControl } from '@/hooks/nutrition/use-label-form';
-import { MICRO_KEYS, type MicroKey } from '@/src/types/nutrition';
+import { MICRO_KEYS } from '@/src/types/nutrition';
 import { LABEL_BASES } from '@/src/types/products';
+import { unitOf, type NutrientKey } from '@/src/utils/nutrition/nutrient-sums';
 import { ENERGY_UNITS } from '@/src/validators/food-label';
 
-type Amount = 'protein' | 'carbs' | 'fat' | MicroKey;
-
-/** In a label's capitals, µg would read as mg. */
-const unitInCapitals = (key: Amount): string =>
-  key.endsWith('Ug') ? 'mcg' : key.endsWith('Mg') ? 'mg' : 'g';
+type Amount = Exclude<NutrientKey, 'kcal'>;
 
 /** In the order that labels print them. */
 const ON_EVERY_LABEL: Amount[] = ['fat', 'saturatedFatG', 'carbs', 'sugarG', 'protein', 'fibreG', 'saltG'];
@@ -81,7 +78,7 @@ export function LabelFields({ control }: { control: LabelControl }): ReactElemen
               name={key}
               label={t('foods.form.amount', {
                 name: t(`diary.nutrients.${key}`),
-                unit: unitInCapitals(key),
+                unit: unitOf(key).replace('µg', 'mcg'),
               })}
               numeric="decimal"
               className="w-1/2 px-1.5"

@@ -3,6 +3,7 @@ import type { Food, Nutrients } from '@/src/types/nutrition';
 import type { FoodLabel, Product } from '@/src/types/products';
 import { sumBy } from '../collections';
 import { kcalOfMacros } from './macros';
+import { scaleNutrients } from './nutrient-sums';
 
 /** Pure fat, with room for a label's rounding. */
 const MAX_KCAL_PER_100G = 905;
@@ -14,16 +15,7 @@ const KCAL_PER_GRAM_OF_FIBRE = 2;
 /** Null for values per serving while the serving's weight is unknown. */
 export function nutrientsPer100({ basis, servingG, nutrients }: FoodLabel): Nutrients | null {
   if (basis === 'per100') return nutrients;
-  if (!servingG) return null;
-  const scale = (value: number | null): number | null => value && value * (100 / servingG);
-  const { kcal, protein, carbs, fat, micros } = nutrients;
-  return {
-    kcal: scale(kcal),
-    protein: scale(protein),
-    carbs: scale(carbs),
-    fat: scale(fat),
-    micros: Object.fromEntries(Object.entries(micros).map(([key, value]) => [key, scale(value)])),
-  };
+  return servingG ? scaleNutrients(nutrients, 100 / servingG) : null;
 }
 
 export const macroGrams = (nutrients: Nutrients): number => sumBy(MACROS, (macro) => nutrients[macro] ?? 0);
