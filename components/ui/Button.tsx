@@ -7,18 +7,18 @@ import { Text, type TextVariant } from './Text';
 import { Touchable } from './Touchable';
 
 const variants = {
-  primary: { box: 'bg-primary', tone: 'onLight' },
-  success: { box: 'bg-success', tone: 'onLight' },
-  danger: { box: 'bg-danger', tone: 'onDark' },
-  secondary: { box: 'border-2 border-secondary-text/20 bg-page', tone: 'secondary' },
-  tinted: { box: 'border-2 border-primary/30 bg-primary/10', tone: 'primary' },
-  ghost: { box: '', tone: 'muted' },
+  primary: { box: 'border-primary bg-primary', tone: 'onLight' },
+  success: { box: 'border-success bg-success', tone: 'onLight' },
+  danger: { box: 'border-danger bg-danger', tone: 'onDark' },
+  secondary: { box: 'border-secondary-text/20 bg-page', tone: 'secondary' },
+  tinted: { box: 'border-primary/30 bg-primary/10', tone: 'primary' },
+  ghost: { box: 'border-transparent', tone: 'muted' },
 } satisfies Record<string, { box: string; tone: Tone }>;
 
 const sizes = {
   small: { box: 'px-4 py-1', text: 'label' },
   medium: { box: 'px-5 py-[13px]', text: 'action' },
-  large: { box: 'px-6 py-[18px]', text: 'bigAction' },
+  large: { box: 'px-6 py-[16px]', text: 'bigAction' },
 } satisfies Record<string, { box: string; text: TextVariant }>;
 
 const SPRING = { damping: 10, stiffness: 300, mass: 1 };
@@ -59,7 +59,7 @@ export function Button({
           haptic={variant === 'danger' ? 'warning' : 'press'}
           onPressIn={() => scale.set(withSpring(0.96, SPRING))}
           onPressOut={() => scale.set(withSpring(1, SPRING))}
-          className={`flex-row items-center justify-center gap-2 rounded-2xl ${box} ${sizes[size].box}`}
+          className={`flex-row items-center justify-center gap-2 rounded-2xl border-2 ${box} ${sizes[size].box}`}
         >
           {icon && <Icon glyph={icon} tone={tone} size={18} />}
           <Text variant={sizes[size].text} tone={tone} className="shrink text-center">

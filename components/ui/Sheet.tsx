@@ -44,7 +44,7 @@ export function Sheet({ title, onClose, children, dirty, full, footer }: SheetPr
             className="absolute inset-0"
           />
           <View
-            className={`rounded-t-3xl bg-page ${full ? 'flex-1' : 'shrink'}`}
+            className={`rounded-t-3xl border-t border-border bg-page ${full ? 'flex-1' : 'shrink'}`}
             style={{ paddingBottom: bottom }}
           >
             <View className="flex-row items-center py-1 pl-4 pr-2">

@@ -73,7 +73,7 @@ export function Stepper({
             placeholderTextColor={usePalette().muted}
             selectTextOnFocus
             maxFontSizeMultiplier={1.2}
-            className={`h-[56px] w-full p-0 pb-[14px] text-center font-black text-body web:outline-none ${text.length > 4 ? 'text-[18px]' : 'text-[24px]'}`}
+            className={`h-[56px] w-full p-0 pb-[14px] text-center font-black text-body web:outline-none ${text.length > 5 ? 'text-[18px]' : 'text-[24px]'}`}
             {...props}
           />
           <View pointerEvents="none" className="absolute inset-x-0 bottom-0.5 items-center">

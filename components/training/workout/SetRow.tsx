@@ -158,7 +158,7 @@ export const SetRow = memo(function SetRow(props: SetRowProps): ReactElement {
           return (
             <Text
               key={measure.field}
-              variant={value.length > (index === 0 ? 4 : 3) ? 'smallStrong' : 'title'}
+              variant={value.length > (index === 0 ? 5 : 4) ? 'smallStrong' : 'heading'}
               className={`${index === 0 ? columns.load : columns.amount} text-center`}
               {...SCALE}
             >

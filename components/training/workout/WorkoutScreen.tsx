@@ -1,6 +1,5 @@
 import { useEffect, useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { Notice } from '@/components/ui/Notice';
 import { ProgressBar } from '@/components/ui/ProgressBar';
 import { QueryView } from '@/components/ui/QueryView';
@@ -60,14 +59,13 @@ export function WorkoutScreen({ workout }: { workout: Workout }): ReactElement {
         showsDock && <Dock editor={editor} workout={workout} slot={slot} background={background ?? null} />
       }
     >
-      <View className="-mx-1">
-        <ProgressBar
-          label={t('workout.progress')}
-          hue="success"
-          height={4}
-          share={sequence.filter(({ set }) => set.done).length / sequence.length}
-        />
-      </View>
+      <ProgressBar
+        label={t('workout.progress')}
+        hue="success"
+        height={4}
+        share={sequence.filter(({ set }) => set.done).length / sequence.length}
+      />
+
       {running && <ForgottenNotice workout={workout} />}
       <QueryView query={contextQuery}>
         {(context) => (
