@@ -8,6 +8,7 @@ import { DayMenu } from '@/components/nutrition/day/DayMenu';
 import { DaySwitcher } from '@/components/nutrition/day/DaySwitcher';
 import { DayTotals } from '@/components/nutrition/day/DayTotals';
 import { MealCard } from '@/components/nutrition/day/MealCard';
+import { NeighbouringDays } from '@/components/nutrition/day/NeighbouringDays';
 import { IntakeCards } from '@/components/nutrition/intake/IntakeCards';
 import { QueryView } from '@/components/ui/QueryView';
 import { Screen } from '@/components/ui/Screen';
@@ -42,6 +43,7 @@ export default function NutritionTab(): ReactElement {
         </View>
       )}
       <DayCompleteness date={date} />
+      <NeighbouringDays date={date} />
     </Screen>
   );
 }

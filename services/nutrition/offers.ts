@@ -1,6 +1,6 @@
-import { desc, eq, isNotNull, sql } from 'drizzle-orm';
+import { desc, eq, isNotNull, sql, type Column, type SQL } from 'drizzle-orm';
 import type { Tx } from '@/src/db/client';
-import { favouriteFoods, foodEntries } from '@/src/db/schema/diary';
+import { favouriteFoods, foodEntries, recipes } from '@/src/db/schema/diary';
 import { foods } from '@/src/db/schema/foods';
 import type { Amount, Edible, Offer } from '@/src/types/diary';
 import type { Food, Meal } from '@/src/types/nutrition';
@@ -20,9 +20,24 @@ export interface Habits {
   lastAmounts: Record<string, Amount>;
 }
 
+const { foodId, recipeId, date, meal, grams, servings, portion, createdAt } = foodEntries;
+const eatenId = sql<string>`coalesce(${foodId}, ${recipeId})`;
+
+const newestOf = (column: Column, id: SQL): SQL =>
+  sql`(select rowid from ${foodEntries} where ${column} = ${id} order by ${createdAt} desc limit 1)`;
+
+/** The last amount of every favourite and recipe, however long ago it was eaten. */
+function readShelfAmounts(tx: Tx): Promise<{ id: string; last: Amount }[]> {
+  return tx
+    .select({ id: eatenId, last: { grams, servings, portion } })
+    .from(foodEntries)
+    .where(
+      sql`rowid in (select ${newestOf(foodId, sql`shelf.food_id`)} from ${favouriteFoods} shelf
+      union all select ${newestOf(recipeId, sql`shelf.id`)} from ${recipes} shelf)`,
+    );
+}
+
 export async function readHabits(tx: Tx, forMeal: Meal): Promise<Habits> {
-  const { foodId, recipeId, date, meal, grams, servings, portion, createdAt } = foodEntries;
-  const eatenId = sql<string>`coalesce(${foodId}, ${recipeId})`;
   const uses = await tx
     .select({ id: eatenId, date, meal, grams, servings, portion })
     .from(foodEntries)
@@ -49,7 +64,9 @@ export async function readHabits(tx: Tx, forMeal: Meal): Promise<Habits> {
       const edible = edibles.find((candidate) => idOf(candidate) === id);
       return edible ? [{ edible, atThisMeal, quantity: usualQuantity(basisOf(edible), last) }] : [];
     }),
-    lastAmounts: Object.fromEntries(habits.map(({ id, last }) => [id, last])),
+    lastAmounts: Object.fromEntries(
+      [...(await readShelfAmounts(tx)), ...habits].map(({ id, last }) => [id, last]),
+    ),
   };
 }
 

@@ -2,16 +2,18 @@ import { router } from 'expo-router';
 import Apple from 'lucide-react-native/icons/apple';
 import CookingPot from 'lucide-react-native/icons/cooking-pot';
 import Tag from 'lucide-react-native/icons/tag';
-import { memo, useCallback, useMemo, useState, type ReactElement, type ReactNode } from 'react';
+import { memo, useCallback, useEffect, useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ListRow, RowGroup } from '@/components/ui/ListRow';
 import { Screen } from '@/components/ui/Screen';
 import { TextButton } from '@/components/ui/TextButton';
-import { logFoods, logQuickAdd, useDiaryDay } from '@/hooks/nutrition/diary/use-diary';
+import { logFoods, logQuickAdd } from '@/hooks/nutrition/diary/use-diary';
 import { useFormat } from '@/hooks/ui/use-format';
 import { useToday } from '@/hooks/ui/use-now';
-import type { FoodEntry, MealSlot, Offer } from '@/src/types/diary';
+import { hideToast } from '@/hooks/ui/use-toast';
+import type { MealSlot, Offer } from '@/src/types/diary';
 import { LogOfferSheet } from './LogFoodSheet';
+import { LoggedMarks } from './LoggedMark';
 import { MealTally } from './MealTally';
 import { OfferFinder } from './OfferFinder';
 import { QuickAddSheet } from './QuickAddSheet';
@@ -49,24 +51,13 @@ export function AddFood({
   const { t } = useTranslation();
   const format = useFormat();
   const today = useToday();
-  const { data: day } = useDiaryDay(date);
   const [opened, setOpened] = useState<Offer | 'quick' | null>(null);
-  const [lastId, setLastId] = useState<string | null>(null);
-  const remember = useCallback((logged: FoodEntry[] | null): boolean => {
-    if (logged) setLastId(logged[0]!.id);
-    return logged !== null;
-  }, []);
   const take = useCallback(
-    (offer: Offer) => logFoods({ date, meal, origin: 'manual', items: [offer] }).then(remember),
-    [date, meal, remember],
+    (offer: Offer) => logFoods({ date, meal, origin: 'manual', items: [offer] }),
+    [date, meal],
   );
-  const loggedIds = useMemo(
-    () =>
-      day?.meals
-        .find((part) => part.meal === meal)
-        ?.entries.flatMap(({ foodId, recipeId }) => foodId ?? recipeId ?? []),
-    [day, meal],
-  );
+  // The last screen's toast would lie over the search field.
+  useEffect(hideToast, []);
   const close = (): void => setOpened(null);
   const mealName = t(`diary.meals.${meal}`);
   return (
@@ -76,34 +67,24 @@ export function AddFood({
       actions={
         <TextButton tone="onHeader" title={t('diary.quick.title')} onPress={() => setOpened('quick')} />
       }
-      footer={<MealTally day={day} meal={meal} lastId={lastId} />}
+      footer={<MealTally date={date} meal={meal} />}
     >
-      <OfferFinder
-        key={query}
-        meal={meal}
-        firstQuery={query}
-        loggedIds={loggedIds}
-        tools={tools}
-        extras={(typed) => <OtherWays date={date} meal={meal} query={typed} />}
-        onOpen={setOpened}
-        onTake={take}
-      />
-      {opened === 'quick' ? (
-        <QuickAddSheet
-          onSave={(values) => logQuickAdd({ date, meal }, values).then(remember)}
-          onClose={close}
+      <LoggedMarks date={date} meal={meal}>
+        <OfferFinder
+          key={query}
+          meal={meal}
+          firstQuery={query}
+
+          tools={tools}
+          extras={(typed) => <OtherWays date={date} meal={meal} query={typed} />}
+          onOpen={setOpened}
+          onTake={take}
         />
+      </LoggedMarks>
+      {opened === 'quick' ? (
+        <QuickAddSheet onSave={(values) => logQuickAdd({ date, meal }, values)} onClose={close} />
       ) : (
-        opened && (
-          <LogOfferSheet
-            offer={opened}
-            date={date}
-            meal={meal}
-            origin="manual"
-            onClose={close}
-            onLogged={({ id }) => setLastId(id)}
-          />
-        )
+        opened && <LogOfferSheet offer={opened} date={date} meal={meal} origin="manual" onClose={close} />
       )}
     </Screen>
   );

@@ -5,8 +5,9 @@ import { Card } from '@/components/ui/Card';
 import { ToggleChip } from '@/components/ui/Chip';
 import { Stepper } from '@/components/ui/Stepper';
 import type { AmountInput } from '@/hooks/nutrition/diary/use-amount';
+import { useDiaryText } from '@/hooks/nutrition/diary/use-diary-text';
 import { useFormat } from '@/hooks/ui/use-format';
-import { SERVING, isWeight } from '@/src/utils/nutrition/helpings';
+import { isWeight } from '@/src/utils/nutrition/helpings';
 import { NutrientTiles } from './NutrientTiles';
 
 /** The amount, its unit, and what is in it as it is typed. */
@@ -19,7 +20,7 @@ export function AmountFields({
 }): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
-  const unitName = (unit: string): string => (unit === SERVING ? t('diary.amount.serving') : unit);
+  const { unit: unitName } = useDiaryText();
   const { measures } = amount.basis;
   return (
     <Card className="gap-3">

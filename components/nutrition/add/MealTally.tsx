@@ -1,37 +1,37 @@
-import type { ReactElement } from 'react';
+import { memo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { Text } from '@/components/ui/Text';
 import { TextButton } from '@/components/ui/TextButton';
-import { takeBackEntries } from '@/hooks/nutrition/diary/use-diary';
+import { takeBackEntries, useDiaryDay } from '@/hooks/nutrition/diary/use-diary';
 import { useDiaryText } from '@/hooks/nutrition/diary/use-diary-text';
 import { goBack } from '@/hooks/ui/go-back';
 import { useFormat } from '@/hooks/ui/use-format';
-import type { DiaryDay, FoodEntry } from '@/src/types/diary';
-import type { Meal } from '@/src/types/nutrition';
+import { currentTime } from '@/hooks/ui/use-now';
+import type { FoodEntry, MealSlot } from '@/src/types/diary';
 import { totalOf } from '@/src/utils/nutrition/nutrient-sums';
 
-interface MealTallyProps {
-  day: DiaryDay | undefined;
-  meal: Meal;
-  /** The entry last added on this screen. */
-  lastId: string | null;
-}
+const DoneButton = memo(function DoneButton(): ReactElement {
+  return <Button title={useTranslation().t('common.done')} onPress={goBack} />;
+});
 
-/** The running totals and the undo. They are here because a toast would cover the search field. */
-export function MealTally({ day, meal, lastId }: MealTallyProps): ReactElement {
+/** The running totals, and undo for what this visit added. A toast would cover the search field. */
+export function MealTally({ date, meal }: MealSlot): ReactElement {
   const { t } = useTranslation();
   const text = useDiaryText();
   const format = useFormat();
+  const [openedAt] = useState(currentTime);
+  const { data: day } = useDiaryDay(date);
   const entries = day?.meals.flatMap((part) => part.entries) ?? [];
-  const last = entries.find(({ id }) => id === lastId);
+  const [last] = entries
+    .filter(({ createdAt }) => createdAt >= openedAt)
+    .sort((a, b) => b.createdAt - a.createdAt);
   const kcalOf = (some: FoodEntry[]): string => text.total('kcal', totalOf(some, 'kcal'));
-  const target = day?.targets ? ` / ${format.number(day.targets.kcal)}` : '';
   return (
     <>
       {last && (
-        <View className="-my-2 flex-row items-center pl-1">
+        <View className="-mb-1 -mt-2 flex-row items-center pl-1">
           <Text
             role="status"
             aria-live="polite"
@@ -53,12 +53,15 @@ export function MealTally({ day, meal, lastId }: MealTallyProps): ReactElement {
                 {kcalOf(entries.filter((entry) => entry.meal === meal))}
               </Text>
               <Text variant="caption" tone="muted" tabular>
-                {t('diary.add.dayTotal', { total: kcalOf(entries) + target })}
+                {t(day.targets ? 'diary.add.dayOfTarget' : 'diary.add.dayTotal', {
+                  total: kcalOf(entries),
+                  target: format.number(day.targets?.kcal ?? 0),
+                })}
               </Text>
             </>
           )}
         </View>
-        <Button title={t('common.done')} onPress={goBack} />
+        <DoneButton />
       </View>
     </>
   );

@@ -1,8 +1,8 @@
-import { FlashList } from '@shopify/flash-list';
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import CookingPot from 'lucide-react-native/icons/cooking-pot';
 import Search from 'lucide-react-native/icons/search';
 import Star from 'lucide-react-native/icons/star';
-import { useState, type ReactElement, type ReactNode } from 'react';
+import { useRef, useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { OnlineFoodSearch } from '@/components/nutrition/products/OnlineFoodSearch';
@@ -23,7 +23,6 @@ interface OfferFinderProps {
   firstQuery?: string;
   /** For ingredients, which cannot be recipes. */
   foodsOnly?: boolean;
-  loggedIds?: readonly string[];
   /** Beside the search field. */
   tools?: ReactNode;
   /** Below the list. */
@@ -68,7 +67,6 @@ export function OfferFinder({
   meal,
   firstQuery = '',
   foodsOnly,
-  loggedIds,
   tools,
   extras,
   onOpen,
@@ -77,6 +75,11 @@ export function OfferFinder({
   const { t } = useTranslation();
   const [typed, setTyped] = useState(firstQuery);
   const [shelf, setShelf] = useState<Shelf>('usual');
+  const list = useRef<FlashListRef<OfferItem>>(null);
+  const search = (text: string): void => {
+    setTyped(text);
+    list.current?.scrollToOffset({ offset: 0, animated: false });
+  };
   const query = typed.trim();
   const { items, failed, offerFor } = useOfferList(meal, shelf, query);
   const shelves = SHELVES.filter((value) => !foodsOnly || value !== 'recipes').map((value) => ({
@@ -90,12 +93,7 @@ export function OfferFinder({
     <>
       <View className="gap-2 px-4 py-3">
         <View className="flex-row items-center gap-1">
-          <SearchField
-            label={t('diary.add.search')}
-            value={typed}
-            onChangeText={setTyped}
-            className="flex-1"
-          />
+          <SearchField label={t('diary.add.search')} value={typed} onChangeText={search} className="flex-1" />
           {tools}
         </View>
         {query === '' && (
@@ -103,6 +101,7 @@ export function OfferFinder({
         )}
       </View>
       <FlashList
+        ref={list}
         key={query === '' ? shelf : 'hits'}
         data={failed ? [] : shown}
         keyExtractor={keyOf}
@@ -118,7 +117,7 @@ export function OfferFinder({
           ) : (
             <OfferRow
               offer={item}
-              logged={loggedIds?.includes(keyOf(item))}
+
               onOpen={onOpen}
               onTake={onTake}
             />

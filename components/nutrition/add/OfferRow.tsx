@@ -1,32 +1,24 @@
-import Check from 'lucide-react-native/icons/check';
 import Plus from 'lucide-react-native/icons/plus';
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Icon } from '@/components/ui/Icon';
 import { IconButton } from '@/components/ui/IconButton';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { useDiaryText } from '@/hooks/nutrition/diary/use-diary-text';
 import { useFormat } from '@/hooks/ui/use-format';
 import type { Offer } from '@/src/types/diary';
-import { basisOf, helpingOf, nameOf } from '@/src/utils/nutrition/helpings';
+import { basisOf, helpingOf, idOf, nameOf } from '@/src/utils/nutrition/helpings';
+import { LoggedMark } from './LoggedMark';
 
 interface OfferRowProps {
   offer: Offer;
-  /** It is in the meal already. */
-  logged?: boolean;
   onOpen: (offer: Offer) => void;
   /** Takes the amount shown, in one tap. */
   onTake: (offer: Offer) => unknown;
 }
 
-export const OfferRow = memo(function OfferRow({
-  offer,
-  logged,
-  onOpen,
-  onTake,
-}: OfferRowProps): ReactElement {
+export const OfferRow = memo(function OfferRow({ offer, onOpen, onTake }: OfferRowProps): ReactElement {
   const { t } = useTranslation();
   const text = useDiaryText();
   const { edible, quantity } = offer;
@@ -51,11 +43,7 @@ export const OfferRow = memo(function OfferRow({
           {[amount, text.kcal(helping.kcal), ...remarks].filter(Boolean).join(' · ')}
         </Text>
       </Touchable>
-      {logged && (
-        <View accessible role="img" aria-label={t('diary.add.inMeal')} className="justify-center pl-2">
-          <Icon glyph={Check} tone="success" bold />
-        </View>
-      )}
+      <LoggedMark id={idOf(edible)} />
       <IconButton
         round
         icon={Plus}

@@ -2,10 +2,12 @@ import { router } from 'expo-router';
 import Apple from 'lucide-react-native/icons/apple';
 import CookingPot from 'lucide-react-native/icons/cooking-pot';
 import Copy from 'lucide-react-native/icons/copy';
+import Plus from 'lucide-react-native/icons/plus';
 import Scale from 'lucide-react-native/icons/scale';
 import Target from 'lucide-react-native/icons/target';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { IconButton } from '@/components/ui/IconButton';
 import { MenuButton } from '@/components/ui/Menu';
 import type { LocalDate } from '@/src/types/core';
 import { CopySheet } from './CopySheet';
@@ -15,6 +17,13 @@ export function DayMenu({ date }: { date: LocalDate }): ReactElement {
   const [copying, setCopying] = useState(false);
   return (
     <>
+      {/* Without a meal, the add screen takes the one that fits the hour. */}
+      <IconButton
+        icon={Plus}
+        tone="onHeader"
+        label={t('diary.add.title')}
+        onPress={() => router.navigate({ pathname: '/food/add', params: { date } })}
+      />
       <MenuButton
         tone="onHeader"
         title={t('common.tabs.nutrition')}

@@ -1,11 +1,15 @@
 import { router } from 'expo-router';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Card } from '@/components/ui/Card';
+import { Icon } from '@/components/ui/Icon';
 import { ProgressBar } from '@/components/ui/ProgressBar';
 import { Text } from '@/components/ui/Text';
 import { TextButton } from '@/components/ui/TextButton';
+import { Touchable } from '@/components/ui/Touchable';
+import { useDiaryText } from '@/hooks/nutrition/diary/use-diary-text';
 import { useFormat } from '@/hooks/ui/use-format';
 import type { LocalDate } from '@/src/types/core';
 import { MACROS, type DiaryDay } from '@/src/types/diary';
@@ -57,6 +61,7 @@ export const DayTotals = memo(function DayTotals({
 }): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
+  const text = useDiaryText();
   const entries = meals.flatMap((meal) => meal.entries);
   const kcal = totalOf(entries, 'kcal');
   const eaten = Math.round(kcal.value ?? 0);
@@ -70,9 +75,22 @@ export const DayTotals = memo(function DayTotals({
       : kcal.missing > 0
         ? t('diary.day.withoutKcal', { count: kcal.missing })
         : '';
+  const spoken = [
+    `${figure} ${meaning}`,
+    ...MACROS.map(
+      (macro) => `${t(`diary.nutrients.${macro}`)} ${text.total(macro, totalOf(entries, macro))}`,
+    ),
+    remark,
+    t('diary.day.details'),
+  ];
   return (
     <Card flush testID={`day-totals-${date}`}>
-      <View className="gap-3 px-4 pt-3">
+      <Touchable
+        label={spoken.filter(Boolean).join(', ')}
+        haptic="select"
+        onPress={() => router.navigate({ pathname: '/food/day', params: { date } })}
+        className="gap-2.5 px-4 py-3"
+      >
         <View className="flex-row flex-wrap items-baseline gap-x-2">
           <Text variant="hero" tabular>
             {figure}
@@ -87,6 +105,9 @@ export const DayTotals = memo(function DayTotals({
               tabular
             >{`${format.number(eaten)} / ${format.number(targets.kcal)}`}</Text>
           )}
+          <View className="-mr-1 self-center">
+            <Icon glyph={ChevronRight} tone="muted" size={18} />
+          </View>
         </View>
         {targets && <ProgressBar label={t('diary.nutrients.kcal')} share={eaten / targets.kcal} height={8} />}
         <View className="flex-row gap-3">
@@ -104,19 +125,14 @@ export const DayTotals = memo(function DayTotals({
             {remark}
           </Text>
         )}
-      </View>
-      <View className="flex-row flex-wrap justify-between px-2">
+      </Touchable>
+      {!targets && date >= today && (
         <TextButton
-          title={t('diary.day.details')}
-          onPress={() => router.navigate({ pathname: '/food/day', params: { date } })}
+          title={t('diary.day.setTargets')}
+          onPress={() => router.navigate('/food/targets')}
+          className="border-t border-border"
         />
-        {date >= today && (
-          <TextButton
-            title={t(targets ? 'diary.targets.title' : 'diary.day.setTargets')}
-            onPress={() => router.navigate('/food/targets')}
-          />
-        )}
-      </View>
+      )}
     </Card>
   );
 });

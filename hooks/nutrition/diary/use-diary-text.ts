@@ -8,6 +8,8 @@ import { unitOf, type NutrientKey, type Total } from '@/src/utils/nutrition/nutr
 interface DiaryText {
   /** "80 g", "2 servings" or "2 × large (100 g)"; empty for a quick add. */
   amount(amount: Amount): string;
+  /** A unit's name. Common words of household portions are translated. */
+  unit(unit: string): string;
   kcal(value: number | null): string;
   /** With its unit, and marked where it is only a lower bound. */
   total(key: NutrientKey, total: Total): string;
@@ -16,8 +18,17 @@ interface DiaryText {
 export function useDiaryText(): DiaryText {
   const { t } = useTranslation();
   const format = useFormat();
-  return useMemo(
-    () => ({
+  return useMemo(() => {
+    const unitName = (unit: string): string => {
+      if (isWeight(unit)) return unit;
+      const words = new Map(Object.entries(t('diary.portions', { returnObjects: true })));
+      return unit
+        .split(', ')
+        .map((word) => words.get(word) ?? word)
+        .join(', ');
+    };
+    return {
+      unit: unitName,
       amount(amount) {
         const quantity = quantityOf(amount);
         if (!quantity) return '';
@@ -25,7 +36,9 @@ export function useDiaryText(): DiaryText {
         const number = format.number(count, unit === GRAM ? 1 : 2);
         if (isWeight(unit)) return `${number} ${unit}`;
         const counted =
-          unit === SERVING ? t('diary.amount.servings', { count, amount: number }) : `${number} × ${unit}`;
+          unit === SERVING
+            ? t('diary.amount.servings', { count, amount: number })
+            : `${number} × ${unitName(unit)}`;
         return amount.grams === null ? counted : `${counted} (${format.number(amount.grams)} g)`;
       },
       kcal: (value) => (value === null ? t('diary.kcalUnknown') : `${format.number(value)} kcal`),
@@ -33,7 +46,6 @@ export function useDiaryText(): DiaryText {
         if (value === null) return t('diary.unknown');
         return `${missing > 0 ? '≥ ' : ''}${format.number(value, key !== 'kcal' && value < 10 ? 1 : 0)} ${unitOf(key)}`;
       },
-    }),
-    [t, format],
-  );
+    };
+  }, [t, format]);
 }

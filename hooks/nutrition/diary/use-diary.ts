@@ -8,7 +8,7 @@ import * as diary from '@/services/nutrition/diary-entries';
 import { readDailyTotals } from '@/services/nutrition/diary-totals';
 import { i18n } from '@/src/i18n/i18n';
 import type { LocalDate } from '@/src/types/core';
-import type { DailyTotal, DiaryDay, FoodEntry } from '@/src/types/diary';
+import type { DailyTotal, DiaryDay, FoodEntry, MealSlot } from '@/src/types/diary';
 import { addDays, addMonths, weekStartOf } from '@/src/utils/local-day';
 import { basisOf, nameOf } from '@/src/utils/nutrition/helpings';
 import type { QuickAdd } from '@/src/validators/diary';
@@ -63,13 +63,8 @@ export async function logFoods(log: Omit<diary.FoodsToLog, 'locale'>): Promise<F
   return outcome.ok ? outcome.value : null;
 }
 
-export async function logQuickAdd(
-  slot: Required<diary.DiaryPart>,
-  values: QuickAdd,
-): Promise<FoodEntry[] | null> {
-  const outcome = await storeQuickAdd(slot, values);
-  return outcome.ok ? outcome.value : null;
-}
+export const logQuickAdd = async (slot: MealSlot, values: QuickAdd): Promise<boolean> =>
+  (await storeQuickAdd(slot, values)).ok;
 
 export async function copyEntries(from: diary.DiaryPart, to: diary.DiaryPart): Promise<boolean> {
   const outcome = await storeCopies(from, to);
