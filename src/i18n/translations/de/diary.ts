@@ -153,6 +153,7 @@ export const diary: Translation<typeof english> = {
     atLeast: '≥ heißt: Nicht alle Einträge geben diesen Nährstoff an.',
   },
   add: {
+    title: 'Essen eintragen',
     search: 'Lebensmittel suchen',
     scan: 'Barcode scannen',
     lists: 'Liste',

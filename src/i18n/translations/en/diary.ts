@@ -150,6 +150,7 @@ export const diary = {
     atLeast: '≥ means that some entries do not state this nutrient.',
   },
   add: {
+    title: 'Add food',
     search: 'Search foods',
     scan: 'Scan barcode',
     lists: 'List',
