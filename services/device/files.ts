@@ -1,5 +1,5 @@
-import { File, Paths } from 'expo-file-system';
-import type { Files } from '@/src/types/files';
+import { Directory, File, Paths } from 'expo-file-system';
+import type { FileStore } from '@/src/types/files';
 
 const fileAt = (path: string): File => new File(Paths.document, path);
 
@@ -7,11 +7,22 @@ function removeIfPresent(file: File): void {
   if (file.exists) file.delete();
 }
 
-export const files: Files = {
-  async writeBase64(path, content) {
+function createdAt(path: string): File {
+  const file = fileAt(path);
+  file.create({ intermediates: true, overwrite: true });
+  return file;
+}
+
+export const files: FileStore = {
+  writeBase64: async (path, content) => createdAt(path).write(content, { encoding: 'base64' }),
+  write: async (path, bytes) => createdAt(path).write(bytes),
+  async read(path) {
     const file = fileAt(path);
-    file.create({ intermediates: true, overwrite: true });
-    file.write(content, { encoding: 'base64' });
+    return file.exists ? file.bytes() : null;
+  },
+  async list(path) {
+    const folder = new Directory(Paths.document, path);
+    return folder.exists ? folder.list().map(({ name }) => `${path}/${name}`) : [];
   },
   remove: async (path) => removeIfPresent(fileAt(path)),
   async uriOf(path) {

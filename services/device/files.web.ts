@@ -1,5 +1,5 @@
 import { base64 } from '@scure/base';
-import type { Files } from '@/src/types/files';
+import type { FileStore } from '@/src/types/files';
 
 const ROOT = 'documents';
 
@@ -24,21 +24,38 @@ function forgetAddress(path: string): void {
   addresses.delete(path);
 }
 
-async function addressOf(path: string): Promise<string> {
+async function fileAt(path: string): Promise<File> {
   const [folder, name] = await locate(path);
-  const file = await (await folder.getFileHandle(name)).getFile();
+  return (await folder.getFileHandle(name)).getFile();
+}
+
+async function addressOf(path: string): Promise<string> {
+  const file = await fileAt(path);
   if (!addresses.has(path)) addresses.set(path, URL.createObjectURL(file));
   return addresses.get(path)!;
 }
 
-export const files: Files = {
-  async writeBase64(path, content) {
+async function pathsIn(path: string): Promise<string[]> {
+  const [parent, name] = await locate(path);
+  const paths: string[] = [];
+  for await (const entry of (await parent.getDirectoryHandle(name)).keys()) paths.push(`${path}/${entry}`);
+  return paths;
+}
+
+export const files: FileStore = {
+  writeBase64: async (path, content) => files.write(path, base64.decode(content)),
+  async write(path, bytes) {
     const [folder, name] = await locate(path, true);
     const stream = await (await folder.getFileHandle(name, { create: true })).createWritable();
-    await stream.write(new Uint8Array(base64.decode(content)));
+    await stream.write(bytes as Uint8Array<ArrayBuffer>);
     await stream.close();
     forgetAddress(path);
   },
+  async read(path) {
+    const file = await fileAt(path).catch(nullIfMissing);
+    return file && new Uint8Array(await file.arrayBuffer());
+  },
+  list: async (path) => (await pathsIn(path).catch(nullIfMissing)) ?? [],
   async remove(path) {
     forgetAddress(path);
     await locate(path)

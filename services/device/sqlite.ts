@@ -1,8 +1,11 @@
-import { openDatabaseAsync, type SQLiteDatabase } from 'expo-sqlite';
+import { backupDatabaseAsync, openDatabaseAsync, type SQLiteDatabase } from 'expo-sqlite';
+import type { CopyDatabase } from '@/src/types/backup';
 import type { SqlConnection, SqlValue } from '@/src/types/sql';
 
+const databases = new WeakMap<SqlConnection, SQLiteDatabase>();
+
 export function connectionTo(database: SQLiteDatabase): SqlConnection {
-  return {
+  const connection: SqlConnection = {
     async query(sql, params) {
       const statement = await database.prepareAsync(sql);
       try {
@@ -15,7 +18,12 @@ export function connectionTo(database: SQLiteDatabase): SqlConnection {
     exec: (sql) => database.execAsync(sql),
     close: () => database.closeAsync(),
   };
+  databases.set(connection, database);
+  return connection;
 }
+
+export const copyDatabase: CopyDatabase = (from, to) =>
+  backupDatabaseAsync({ sourceDatabase: databases.get(from)!, destDatabase: databases.get(to)! });
 
 export async function openConnection(name: string): Promise<SqlConnection> {
   const database = await openDatabaseAsync(name);

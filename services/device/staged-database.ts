@@ -1,10 +1,11 @@
 import { Directory, File, FileMode, Paths, type FileHandle } from 'expo-file-system';
 import { openDatabaseAsync } from 'expo-sqlite';
-import type { StagedDatabase } from '@/src/types/streams';
+import type { ScratchDatabase } from '@/src/types/backup';
+import { streamOf } from './file-stream';
 import { connectionTo } from './sqlite';
 
 /** Writes to the cache as the bytes arrive. What an interrupted run left under this name is replaced. */
-export function stageDatabase(name: string): StagedDatabase {
+export function stageDatabase(name: string): ScratchDatabase {
   const folder = new Directory(Paths.cache, `staged-${name}`);
   if (folder.exists) folder.delete();
   const file = new File(folder, 'staged.db');
@@ -20,6 +21,7 @@ export function stageDatabase(name: string): StagedDatabase {
       endAppending();
       return connectionTo(await openDatabaseAsync(file.name, { useNewConnection: true }, folder.uri));
     },
+    stream: async () => streamOf(file),
     discard() {
       endAppending();
       if (folder.exists) folder.delete();

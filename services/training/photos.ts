@@ -12,6 +12,9 @@ type PhotoCore = Core & { files: Files; images: Images };
 
 const LONGEST_EDGE = 1600;
 
+export const PHOTO_FOLDER = 'photos';
+export const photoPathOf = (name: string): string => `${PHOTO_FOLDER}/${name}.jpg`;
+
 export const readPhotoRows = (tx: Tx, workoutId: string): Promise<{ id: string; filePath: string }[]> =>
   tx
     .select({ id: sessionPhotos.id, filePath: sessionPhotos.filePath })
@@ -48,7 +51,7 @@ async function storePhotos(core: PhotoCore, workoutId: string, uris: readonly st
         throw new UserError('history.photos.unreadable', undefined, { cause });
       });
       const id = core.newId();
-      const filePath = `photos/${id}.jpg`;
+      const filePath = photoPathOf(id);
       rows.push({ id, sessionId: workoutId, filePath, createdAt: core.clock.now() });
       await core.files.writeBase64(filePath, jpeg);
     }

@@ -9,6 +9,8 @@ export interface Database {
   read<T>(work: (tx: Tx) => Promise<T>): Promise<T>;
   /** One transaction: when `work` throws, nothing it wrote remains. */
   write<T>(work: (tx: Tx) => Promise<T>): Promise<T>;
+  /** For copying or replacing the database as a whole. All other access waits. */
+  exclusively<T>(work: (connection: SqlConnection) => Promise<T>): Promise<T>;
 }
 
 export async function inTransaction<T>(connection: SqlConnection, work: () => Promise<T>): Promise<T> {
@@ -42,5 +44,6 @@ export function createDatabase(connection: SqlConnection): Database {
   return {
     read: (work) => queue.runExclusive(() => work(tx)),
     write: (work) => queue.runExclusive(() => inTransaction(connection, () => work(tx))),
+    exclusively: (work) => queue.runExclusive(() => work(connection)),
   };
 }

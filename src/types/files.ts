@@ -7,3 +7,13 @@ export interface Files {
   /** An address that an image can load, or null when the file is missing. Never store it. */
   uriOf(path: string): Promise<string | null>;
 }
+
+/** The same files, as bytes. */
+export interface FileStore extends Files {
+  /** Creates the folders on the way. */
+  write(path: string, bytes: Uint8Array): Promise<void>;
+  /** Null when the file is missing. */
+  read(path: string): Promise<Uint8Array | null>;
+  /** The paths of a folder's files. A missing folder has none. */
+  list(folder: string): Promise<string[]>;
+}

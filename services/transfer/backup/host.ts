@@ -1,0 +1,36 @@
+import type { CopyDatabase, Cryptography, ScratchDatabase } from '@/src/types/backup';
+import type { FileStore } from '@/src/types/files';
+import type { SqlConnection } from '@/src/types/sql';
+import type { Core } from '../../core';
+
+export interface BackupHost extends Core {
+  files: FileStore;
+  cryptography: Cryptography;
+  stageDatabase(name: string): ScratchDatabase;
+  copyDatabase: CopyDatabase;
+}
+
+/** Lends a database apart from the user's, empty unless `fill` writes a file into it. One at a time. */
+export async function withScratch<T>(
+  host: BackupHost,
+  work: (connection: SqlConnection, scratch: ScratchDatabase) => Promise<T>,
+  fill?: (scratch: ScratchDatabase) => Promise<void>,
+): Promise<T> {
+  const scratch = host.stageDatabase('backup');
+  let connection: SqlConnection | undefined;
+  try {
+    await fill?.(scratch);
+    return await work((connection = await scratch.open()), scratch);
+  } finally {
+    // The work may have been committed, so tidying must not turn it into a failure.
+    try {
+      await connection?.close();
+      scratch.discard();
+    } catch (error) {
+      console.warn(error);
+    }
+  }
+}
+
+export const readPragma = async (connection: SqlConnection, pragma: string): Promise<unknown> =>
+  (await connection.query(`PRAGMA ${pragma}`, []))[0]?.[0];
