@@ -1,21 +1,33 @@
 import { createDatabase } from '@/src/db/client';
 import { migrate } from '@/src/db/migrate';
-import type { Files } from '@/src/types/files';
+import type { OutgoingFile } from '@/src/types/backup';
 import type { Images } from '@/src/types/images';
 import type { Notifications } from '@/src/types/notifications';
-import type { Core } from './core';
+import type { ProductCatalog } from '@/src/types/products';
+import type { PickedFile } from '@/src/types/streams';
+import { cryptography } from './device/cryptography';
 import { files } from './device/files';
 import { randomId } from './device/ids';
 import { images } from './device/images';
 import { notifications } from './device/notifications';
+import { createOutgoingFile } from './device/outgoing-file';
+import { pickFile } from './device/pick-file';
 import { claimDatabase } from './device/single-instance';
-import { openConnection } from './device/sqlite';
+import { copyDatabase, openConnection } from './device/sqlite';
+import { stageDatabase } from './device/staged-database';
+import { OPEN_FOOD_FACTS } from './remote/config';
+import { createOpenFoodFacts } from './remote/open-food-facts';
 import { installExerciseCatalog } from './training/exercise-catalog';
+import type { BackupHost } from './transfer/backup/host';
+import { sweepPhotos } from './transfer/backup/photo-sweep';
 
-export interface Runtime extends Core {
+export interface Runtime extends BackupHost {
   notifications: Notifications;
-  files: Files;
   images: Images;
+  /** One client serves the whole app, since it counts the requests. */
+  products: ProductCatalog;
+  pickFile(): Promise<PickedFile | null>;
+  createOutgoingFile(name: string): Promise<OutgoingFile | null>;
 }
 
 const DATABASE_NAME = 'gym-log.db';
@@ -29,15 +41,23 @@ export async function startRuntime(): Promise<Runtime> {
   const connection = await openConnection(DATABASE_NAME);
   try {
     await migrate(connection);
+    const clock = { now: () => Date.now() };
     const started: Runtime = {
       db: createDatabase(connection),
-      clock: { now: () => Date.now() },
+      clock,
       newId: randomId,
       notifications,
       files,
       images,
+      products: createOpenFoodFacts({ ...OPEN_FOOD_FACTS, clock }),
+      cryptography,
+      stageDatabase,
+      copyDatabase,
+      pickFile,
+      createOutgoingFile,
     };
     await installExerciseCatalog(started);
+    await sweepPhotos(started);
     return (runtime = started);
   } catch (error) {
     await connection.close();
@@ -48,4 +68,10 @@ export async function startRuntime(): Promise<Runtime> {
 export function getRuntime(): Runtime {
   if (!runtime) throw new Error('The runtime has not been started');
   return runtime;
+}
+
+/** Services key their in-memory indexes by `db`, so a new object starts them afresh. */
+export function forgetIndexes(): void {
+  const current = getRuntime();
+  runtime = { ...current, db: { ...current.db } };
 }

@@ -7,4 +7,7 @@ jest.mock('@/services/device/sqlite', () => {
   return { openConnection: async () => connectTo(new Sqlite(':memory:')) };
 });
 jest.mock('@/services/device/ids', () => ({ randomId: jest.requireActual('node:crypto').randomUUID }));
+jest.mock('@/services/device/cryptography', () => ({
+  cryptography: jest.requireActual('@/scripts/support/node-cryptography').nodeCryptography,
+}));
 jest.mock('@notifee/react-native', () => jest.requireActual('@notifee/react-native/jest-mock'));

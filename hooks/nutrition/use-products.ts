@@ -15,8 +15,6 @@ import {
   type Finding,
   type ProductSources,
 } from '@/services/nutrition/products';
-import { OPEN_FOOD_FACTS } from '@/services/remote/config';
-import { createOpenFoodFacts } from '@/services/remote/open-food-facts';
 import { getRuntime } from '@/services/runtime';
 import type { Product, ProductCatalog } from '@/src/types/products';
 import { HOUR_MS } from '@/src/utils/local-day';
@@ -25,12 +23,8 @@ export type { Finding };
 
 const KEPT_FOR_AN_HOUR = { staleTime: HOUR_MS, gcTime: HOUR_MS };
 
-let openFoodFacts: ProductCatalog | undefined;
-
-/** One client serves the whole app, since it counts the requests. */
 function productSources(): ProductSources {
-  const { db, clock } = getRuntime();
-  const client = (openFoodFacts ??= createOpenFoodFacts({ ...OPEN_FOOD_FACTS, clock }));
+  const { db, products: client } = getRuntime();
   const products: ProductCatalog = {
     search: client.search,
     lookUp: (barcode) =>

@@ -3,8 +3,6 @@ import { create } from 'zustand';
 import { invalidateTopics, type Topic } from '@/hooks/data/query-client';
 import { useLocalQuery } from '@/hooks/data/use-local-query';
 import { showError, showToast } from '@/hooks/ui/use-toast';
-import { pickFile } from '@/services/device/pick-file';
-import { stageDatabase } from '@/services/device/staged-database';
 import { downloadCatalog } from '@/services/remote/catalog-download';
 import { CATALOG_ADDRESSES } from '@/services/remote/config';
 import { getRuntime } from '@/services/runtime';
@@ -47,7 +45,7 @@ export const addressOf = (id: CatalogId): string =>
 
 async function install(id: CatalogId, open: (signal: AbortSignal) => Promise<CatalogFile>): Promise<void> {
   if (useInstalls.getState()[id].running) return;
-  const { db, clock } = getRuntime();
+  const { db, clock, stageDatabase } = getRuntime();
   const stop = new AbortController();
   let shown = { step: '', at: 0 };
   const onProgress = (progress: CatalogProgress): void => {
@@ -79,7 +77,8 @@ export function startDownload(id: CatalogId, address = addressOf(id)): void {
 }
 
 export function installFromFile(id: CatalogId): void {
-  pickFile()
+  getRuntime()
+    .pickFile()
     .then(
       (file) =>
         file && install(id, async () => ({ stream: file.stream(), size: file.size })).finally(file.discard),

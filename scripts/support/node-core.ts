@@ -7,8 +7,13 @@ import { migrate } from '@/src/db/migrate';
 import type { Clock } from '@/src/types/core';
 import type { SqlConnection, SqlValue } from '@/src/types/sql';
 
-export function connectTo(sqlite: Sqlite.Database): SqlConnection {
+export interface NodeConnection extends SqlConnection {
+  sqlite: Sqlite.Database;
+}
+
+export function connectTo(sqlite: Sqlite.Database): NodeConnection {
   return {
+    sqlite,
     async query(sql, params) {
       const statement = sqlite.prepare(sql);
       if (statement.reader) return statement.raw().all(params) as SqlValue[][];
@@ -24,9 +29,11 @@ export interface NodeCore extends Core {
   sqlite: Sqlite.Database;
 }
 
-/** A fresh install under Node: the app's own migrations and catalog on an in-memory SQLite. */
-export async function createNodeCore(clock: Clock = { now: Date.now }): Promise<NodeCore> {
-  const sqlite = new Sqlite(':memory:');
+/** A fresh install under Node: the app's own migrations and catalog on SQLite, in memory unless one is given. */
+export async function createNodeCore(
+  clock: Clock = { now: Date.now },
+  sqlite = new Sqlite(':memory:'),
+): Promise<NodeCore> {
   const connection = connectTo(sqlite);
   await migrate(connection);
   const core = { db: createDatabase(connection), clock, newId: () => randomUUID(), sqlite };

@@ -1,1 +1,73 @@
-export const backup = {};
+export const backup = {
+  title: 'Backup and restore',
+  intro:
+    'Your log is stored on this device only. A backup is one file with all your entries and photos. Keep a copy somewhere else.',
+  last: 'Last backup',
+  never: 'None yet',
+  encrypt: 'Protect with a passphrase',
+  encryptOff: 'Without one, anyone who has the file can read it.',
+  encryptOn: 'A lost passphrase cannot be recovered, and neither can the backup.',
+  passphrase: 'Passphrase',
+  repeatPassphrase: 'Repeat the passphrase',
+  passphraseShort: 'At least {{min}} characters',
+  passphraseDiffers: 'The two passphrases differ',
+  create: 'Back up now',
+  creating: 'Backing up',
+  saved: 'Saved as {{name}}',
+  missingPhotos_one: '1 photo is missing from this device, so it is not in the backup.',
+  missingPhotos_other:
+    '{{count, number}} photos are missing from this device, so they are not in the backup.',
+  steps: {
+    key: 'Working out the key',
+    database: 'Copying entries',
+    photos: 'Copying photos',
+    switching: 'Switching to the backup',
+  },
+  keepOpen: 'Keep the app open until this is done.',
+  restoreSection: 'Restore',
+  restoreHint: 'You see what the file holds before it replaces anything.',
+  restore: 'Restore a backup',
+  locked: 'This backup is protected.',
+  unlock: 'Open backup',
+  otherFile: 'Choose another file',
+  madeAt: 'Backup of {{date}}',
+  onDevice: 'Now',
+  inFile: 'Backup',
+  countRow: '{{name}}: {{present}} now, {{restored}} in the backup',
+  counts: {
+    workouts: 'Workouts',
+    photos: 'Photos',
+    routines: 'Routines',
+    foodEntries: 'Food entries',
+    foods: 'My foods',
+    intakes: 'Intakes',
+    weighIns: 'Weigh-ins',
+  },
+  replaces:
+    'Restoring replaces everything in the app and cannot be undone. Your choices on health sync, AI, reminders and statistics stay as they are.',
+  confirmRestore: 'Replace all data',
+  restored: 'Backup restored',
+  deleteAll: {
+    section: 'Start over',
+    title: 'Delete all data',
+    question: 'Delete all data?',
+    message:
+      'Every workout, photo, meal, weigh-in and setting is removed from this device. This cannot be undone. Backup files are not touched.',
+    statistics: 'To have sent statistics erased, request that first: the id it needs is deleted too.',
+    confirm: 'Delete everything',
+  },
+  errors: {
+    notABackup: 'This file is not a backup of this app. Backups end in .gymbackup.',
+    damaged: 'This backup is damaged or incomplete. Your data has not been changed.',
+    newer:
+      'This backup is from a newer version. Update the app to restore it. Your data has not been changed.',
+    wrongPassphrase: 'That passphrase does not open this backup.',
+    photoPath: 'This backup names a file that is not one of its photos. Your data has not been changed.',
+    unusable:
+      'This backup could not be opened: it is damaged, or your storage is full. Your data has not been changed.',
+    tooLarge: 'A backup can hold up to {{limit}} GB, and this one is larger.',
+    notSaved: 'The backup could not be saved. Check your free storage or choose another folder.',
+    notRestored:
+      'The backup could not be restored, and your data has not been changed. Check your free storage and try again.',
+  },
+};

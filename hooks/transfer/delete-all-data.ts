@@ -1,0 +1,10 @@
+import { defineAction } from '@/hooks/data/action';
+import { deleteAllData as emptyDatabase } from '@/services/transfer/backup/replace';
+import { startAfresh } from './start-afresh';
+
+/** `leave` runs once the data is gone, while the screens are still there. Onboarding then takes their place. */
+export const deleteAllData = defineAction([], async (runtime, leave: () => void) => {
+  await emptyDatabase(runtime);
+  leave();
+  await startAfresh();
+});
