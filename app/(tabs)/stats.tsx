@@ -1,21 +1,52 @@
-import { useState, type ReactElement } from 'react';
+import { router } from 'expo-router';
+import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { BodyLink } from '@/components/body/BodyLink';
 import { MaintenanceCard } from '@/components/body/MaintenanceCard';
 import { WeightTrendCard } from '@/components/body/WeightTrendCard';
+import { InsightsCard } from '@/components/stats/InsightsCard';
+import { RecordsCard } from '@/components/stats/RecordsCard';
+import { RecoveryCard } from '@/components/stats/RecoveryCard';
+import { StatsCards } from '@/components/stats/StatsCards';
+import { WeeklyCard } from '@/components/stats/WeeklyCard';
+import { IconButton } from '@/components/ui/IconButton';
 import { RowGroup } from '@/components/ui/ListRow';
 import { RangeSelector } from '@/components/ui/RangeSelector';
 import { Screen } from '@/components/ui/Screen';
-import type { TimeRange } from '@/src/types/core';
+import { useRouteRange } from '@/hooks/stats/use-route-range';
+
+const customise = (): void => router.navigate('/stats/cards');
 
 export default function StatsTab(): ReactElement {
   const { t } = useTranslation();
-  const [range, setRange] = useState<TimeRange>('quarter');
+  const [range, setRange] = useRouteRange();
   return (
-    <Screen tab title={t('common.tabs.stats')}>
+    <Screen
+      tab
+      title={t('common.tabs.stats')}
+      actions={
+        <IconButton
+          icon={SlidersHorizontal}
+          label={t('stats.layout.title')}
+          tone="onHeader"
+          onPress={customise}
+        />
+      }
+    >
       <RangeSelector value={range} onChange={setRange} />
-      <MaintenanceCard range={range} />
-      <WeightTrendCard range={range} />
+      <StatsCards
+        onCustomise={customise}
+        cards={{
+          recovery: <RecoveryCard />,
+          insights: <InsightsCard />,
+          records: <RecordsCard range={range} />,
+          volume: <WeeklyCard card="volume" range={range} />,
+          consistency: <WeeklyCard card="consistency" range={range} />,
+          weight: <WeightTrendCard range={range} />,
+          maintenance: <MaintenanceCard range={range} />,
+        }}
+      />
       <RowGroup>
         <BodyLink to="/body" />
       </RowGroup>

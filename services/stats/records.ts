@@ -24,11 +24,11 @@ const MOST_TELLING_FIRST: RecordKind[] = [
 /** Wider than a tie, so that `holderOf` sees every result that could hold the record. */
 const NEAR_BEST = 0.01;
 
-export interface RecordsPage {
+interface RecordsPage {
   limit: number;
   offset?: number;
-  /** How many records of each exercise. */
-  kinds: number;
+  /** How many records of each exercise; all when left out. */
+  kinds?: number;
 }
 
 interface Holder {
@@ -52,7 +52,7 @@ async function readMostTrained(tx: Tx, from: LocalDate, to: LocalDate, page: Rec
 }
 
 /** The workout in which each best was first reached. */
-async function readHolders(tx: Tx, bests: Record<string, Bests>, kinds: number): Promise<Holder[]> {
+async function readHolders(tx: Tx, bests: Record<string, Bests>, kinds?: number): Promise<Holder[]> {
   const wanted = Object.entries(bests).flatMap(([exerciseId, own]) =>
     MOST_TELLING_FIRST.filter((kind) => own[kind] !== null)
       .slice(0, kinds)
@@ -106,3 +106,7 @@ export async function readStandingRecords(
     return { exercise, records };
   });
 }
+
+/** One record for each of the few most trained exercises. */
+export const readLeadingRecords = (tx: Tx, range: TimeRange, today: LocalDate): Promise<ExerciseRecords[]> =>
+  readStandingRecords(tx, range, today, { limit: 4, kinds: 1 });

@@ -12,8 +12,6 @@ export const STATS_CARDS = [
   'consistency',
   'weight',
   'maintenance',
-  'measurements',
-  'vitals',
 ] as const;
 export type StatsCardId = (typeof STATS_CARDS)[number];
 
@@ -60,14 +58,8 @@ export interface Recovery {
   sleepMin: number | null;
 }
 
-export interface NextRoutine {
-  name: string;
-  /** Those that it trains as primary muscles. */
-  groups: MuscleGroup[];
-}
-
 export type Insight =
   | { kind: 'protein' | 'kcal'; average: number; target: number; days: number }
   | { kind: 'tired'; routine: string; muscles: MuscleRecovery[] }
   | { kind: 'ready'; routine: string; lowest: number }
-  | { kind: 'sleep'; minutes: number; penalty: number };
+  | { kind: 'sleep'; minutes: number };

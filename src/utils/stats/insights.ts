@@ -1,6 +1,9 @@
-import type { Insight, NextRoutine, Recovery } from '@/src/types/stats';
+import { muscleGroupsOf } from '@/constants/muscles';
+import type { Programme } from '@/src/types/routines';
+import type { Insight, Recovery } from '@/src/types/stats';
 import { sumBy } from '../collections';
-import { bandOf, hasRecentTraining, sleepPenalty } from './recovery';
+import { lineupOf } from '../training/plan-order';
+import { hasRecentTraining, isRecovering, sleepPoints } from './recovery';
 
 export const INSIGHT_DAYS = 7;
 export const MIN_INSIGHT_DAYS = 3;
@@ -25,21 +28,23 @@ export function nutritionInsights(days: readonly { eaten: Amounts; targets?: Amo
   });
 }
 
-function routineInsights(recovery: Recovery, next: NextRoutine | null): Insight[] {
-  const needed = recovery.muscles.filter(({ group }) => next?.groups.includes(group));
+function routineInsights(recovery: Recovery, programme: Programme): Insight[] {
+  const next = lineupOf(programme).next?.routine;
+  const groups = muscleGroupsOf(
+    next?.items.flatMap(({ exerciseId }) => programme.exercises[exerciseId]!.primaryMuscles) ?? [],
+  );
+  const needed = recovery.muscles.filter(({ group }) => groups.includes(group));
   if (!next || !needed[0] || !hasRecentTraining(recovery)) return [];
-  const muscles = needed.filter(({ readiness }) => bandOf(readiness) !== 'ready');
+  const muscles = needed.filter(isRecovering);
   return muscles.length > 0
     ? [{ kind: 'tired', routine: next.name, muscles }]
     : [{ kind: 'ready', routine: next.name, lowest: needed[0].readiness }];
 }
 
-function sleepInsights({ sleepMin }: Recovery): Insight[] {
-  const penalty = Math.round(sleepPenalty(sleepMin));
-  return sleepMin !== null && penalty > 0 ? [{ kind: 'sleep', minutes: sleepMin, penalty }] : [];
-}
+const sleepInsights = ({ sleepMin }: Recovery): Insight[] =>
+  sleepMin !== null && sleepPoints(sleepMin) > 0 ? [{ kind: 'sleep', minutes: sleepMin }] : [];
 
-export const recoveryInsights = (recovery: Recovery, next: NextRoutine | null): Insight[] => [
-  ...routineInsights(recovery, next),
+export const recoveryInsights = (recovery: Recovery, programme: Programme): Insight[] => [
+  ...routineInsights(recovery, programme),
   ...sleepInsights(recovery),
 ];

@@ -25,10 +25,15 @@ export const READINESS_BANDS = Object.keys(BAND_FLOORS) as ReadinessBand[];
 export const bandOf = (readiness: number): ReadinessBand =>
   READINESS_BANDS.find((band) => readiness >= BAND_FLOORS[band])!;
 
-export const sleepPenalty = (sleepMin: number | null): number =>
+export const isRecovering = ({ readiness }: MuscleRecovery): boolean => readiness < BAND_FLOORS.ready;
+
+const sleepPenalty = (sleepMin: number | null): number =>
   sleepMin === null
     ? 0
     : Math.min(MAX_SLEEP_PENALTY, Math.max(0, (FULL_NIGHT_MIN - sleepMin) / MINUTES_PER_POINT));
+
+/** The penalty as it is shown. */
+export const sleepPoints = (sleepMin: number): number => Math.round(sleepPenalty(sleepMin));
 
 function effortOf(set: WorkoutSet): number {
   const reserve = repsInReserve(set);
