@@ -234,6 +234,12 @@ CREATE TABLE `settings` (
 	`value` text NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE `stats_cards` (
+	`card` text PRIMARY KEY NOT NULL,
+	`position` integer NOT NULL,
+	`shown` integer NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE `lift_results` (
 	`session_id` text NOT NULL,
 	`exercise_id` text NOT NULL,
