@@ -8,7 +8,7 @@ import { button, expect, expectStored, field, openApp, openAppWith, test, text }
 
 const BENCH_NAME = 'Bench Press (Barbell)';
 const ITEMS =
-  'select exercise_id, target_sets, target_reps, rest_sec, superset_group, note from routine_items order by position';
+  'select exercise_id id, target_sets sets, target_reps reps, rest_sec rest, superset_group superset, note from routine_items order by position';
 
 const checkbox = (page: Page, name: string | RegExp) => page.getByRole('checkbox', { name, exact: true });
 const chip = (page: Page, group: string, name: string) =>
@@ -64,8 +64,8 @@ test('a routine is built with targets, an order and a superset', async ({ page }
   await button(page, 'Save').click();
   await expect(button(page, 'Start Upper A')).toContainText('7 sets');
   await expectStored(page, ITEMS, [
-    [BENCH, 4, '5-8', 180, 1, null],
-    ['pull-up', 3, '8-12', null, 1, 'Full hang'],
+    { id: BENCH, sets: 4, reps: '5-8', rest: 180, superset: 1, note: null },
+    { id: 'pull-up', sets: 3, reps: '8-12', rest: null, superset: 1, note: 'Full hang' },
   ]);
 });
 
@@ -88,6 +88,20 @@ test('leaving the editor asks only after a change, and a removal can be undone',
   await expect(button(page, 'Start Push')).toContainText(`${BENCH_NAME}, Pull Up`);
 });
 
+test('undo restores a superset, and a swap takes a new exercise at once', async ({ page }) => {
+  await openPush(page, '/routines/edit?id=push');
+  await choose(page, BENCH_NAME, 'Superset with the next exercise');
+  await choose(page, 'Pull Up', 'Remove exercise');
+  await expect(text(page, 'Superset A1')).toBeHidden();
+  await button(page, 'Undo').click();
+  await choose(page, 'Pull Up', 'Swap exercise');
+  await field(page, 'Search exercises').fill('Rafter Pull');
+  await button(page, 'New custom exercise').click();
+  await chip(page, 'Primary muscles', 'Back').click();
+  await page.getByRole('dialog').getByRole('button', { name: 'Save' }).click();
+  await expect(page.getByTestId('routine-item').last()).toContainText('Superset A2Rafter Pull');
+});
+
 test('a routine is duplicated and deleted, and starts in one tap', async ({ page }) => {
   await openPush(page, '/');
   await choose(page, 'Push', 'Duplicate');
@@ -95,7 +109,7 @@ test('a routine is duplicated and deleted, and starts in one tap', async ({ page
   await button(page, 'Delete').click();
   await expect(cards(page)).toHaveText([/^Push \(copy\)/]);
   await button(page, 'Start Push (copy)').click();
-  await expectStored(page, 'select name, status from sessions', [['Push (copy)', 'active']]);
+  await expectStored(page, 'select name, status from sessions', [{ name: 'Push (copy)', status: 'active' }]);
   await page.goBack();
   await expect(button(page, 'Resume Push (copy)')).toContainText('0 of 6 sets logged');
 });
@@ -126,7 +140,7 @@ test('the picker filters, and creates the exercise that a search lacks', async (
   await expectStored(
     page,
     "select primary_muscles, secondary_muscles, equipment from exercises where source = 'custom'",
-    [['["shoulders"]', '["triceps"]', 'machine']],
+    [{ primary_muscles: '["shoulders"]', secondary_muscles: '["triceps"]', equipment: 'machine' }],
   );
 });
 
@@ -152,7 +166,7 @@ test('a trained custom exercise takes preferences, keeps its tracking and is arc
   await expectStored(
     page,
     "select note, rest_sec, unit, step_kg, step_lb, suggests_progression from exercises where source = 'custom'",
-    [['Seat 4', 0, 'lb', null, 2.5, 0]],
+    [{ note: 'Seat 4', rest_sec: 0, unit: 'lb', step_kg: null, step_lb: 2.5, suggests_progression: 0 }],
   );
 
   await choose(page, 'Test lift', 'Edit exercise');

@@ -2,10 +2,11 @@ import type { UseQueryResult } from '@tanstack/react-query';
 import { useCallback, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { muscleGroupsOf } from '@/constants/muscles';
-import { defineAction } from '@/hooks/data/action';
+import { defineAction, type Outcome } from '@/hooks/data/action';
+import { queryClient } from '@/hooks/data/query-client';
 import { useLocalQuery } from '@/hooks/data/use-local-query';
 import * as service from '@/services/training/exercises';
-import type { ListedExercise } from '@/src/types/exercise-catalog';
+import type { ExerciseFacts, ListedExercise } from '@/src/types/exercise-catalog';
 import type { Exercise } from '@/src/types/training';
 import {
   createExerciseSearch,
@@ -20,9 +21,18 @@ export const saveCustomExercise = defineAction(['exercises'], service.saveCustom
 export const updateExercise = defineAction(['exercises'], service.updateExercise);
 export const removeCustomExercise = defineAction(['exercises'], service.removeCustomExercise);
 
+const LIBRARY_KEY = ['exercises', 'library'];
+
+/** Resolves once the library on screen holds the new exercise, so that it can be picked at once. */
+export async function createExercise(facts: ExerciseFacts): Promise<Outcome<string>> {
+  const created = await saveCustomExercise(facts);
+  if (created.ok) await queryClient.refetchQueries({ queryKey: LIBRARY_KEY }, { cancelRefetch: false });
+  return created;
+}
+
 export const useExerciseLibrary = (): UseQueryResult<ExerciseLibrary> =>
   useLocalQuery({
-    key: ['exercises', 'library'],
+    key: LIBRARY_KEY,
     reads: ['exercises', 'workouts'],
     load: ({ db }) =>
       db.read(async (tx) => ({

@@ -2,6 +2,7 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { useFieldArray, useForm, type UseFormReturn } from 'react-hook-form';
 import type { RoutineDraft } from '@/src/types/routines';
 import type { Exercise, RoutineItem } from '@/src/types/training';
+import { insertAt } from '@/src/utils/collections';
 import { DEFAULT_REP_RANGE } from '@/src/utils/training/rep-range';
 import { tidySupersets } from '@/src/utils/training/supersets';
 import { routineSchema, type RoutineForm, type RoutineItemForm } from '@/src/validators/routine';
@@ -25,6 +26,16 @@ export const newItem = (exercise: Exercise): RoutineItemForm => ({
   supersetGroup: null,
   note: '',
 });
+
+/** Puts a removed item back, and with it the superset that its removal dissolved. */
+export const restoring =
+  (before: readonly RoutineItemForm[], index: number): ItemsEdit =>
+  (items) =>
+    insertAt(items, index, before[index]!).map((item, at) =>
+      before[at]?.exerciseId === item.exerciseId
+        ? { ...item, supersetGroup: before[at].supersetGroup }
+        : item,
+    );
 
 const typed = (item: RoutineItem): RoutineItemForm => ({
   ...item,

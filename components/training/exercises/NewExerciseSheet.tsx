@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/ui/Button';
 import { Sheet } from '@/components/ui/Sheet';
 import { useCustomExerciseForm } from '@/hooks/training/use-exercise-forms';
-import { saveCustomExercise } from '@/hooks/training/use-exercises';
+import { createExercise } from '@/hooks/training/use-exercises';
 import type { ExerciseFacts } from '@/src/types/exercise-catalog';
 import { CustomExerciseFields } from './CustomExerciseFields';
 
@@ -17,7 +17,7 @@ export function NewExerciseSheet({ initial, onCreated, onClose }: NewExerciseShe
   const { t } = useTranslation();
   const form = useCustomExerciseForm(initial);
   const save = form.handleSubmit(async (facts) => {
-    const saved = await saveCustomExercise(facts);
+    const saved = await createExercise(facts);
     if (saved.ok) await onCreated(saved.value, facts.name);
   });
   return (

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Card } from '@/components/ui/Card';
 import { Icon } from '@/components/ui/Icon';
+import { IconBadge } from '@/components/ui/IconButton';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { startWorkout } from '@/hooks/training/use-start-workout';
@@ -11,8 +12,9 @@ import { useTrainingText } from '@/hooks/training/use-training-text';
 import { useFormat } from '@/hooks/ui/use-format';
 import { useToday } from '@/hooks/ui/use-now';
 import type { LocalDate } from '@/src/types/core';
-import type { Exercise, Routine } from '@/src/types/training';
+import type { Exercise, Routine, RoutineItem } from '@/src/types/training';
 import { sumBy } from '@/src/utils/collections';
+import { formatTargetReps } from '@/src/utils/training/rep-range';
 import { RoutineMenu } from '../routines/RoutineMenu';
 
 interface RoutineCardProps {
@@ -21,6 +23,41 @@ interface RoutineCardProps {
   lastDone?: LocalDate;
   /** The one that the plan has next. */
   featured?: boolean;
+}
+
+const PREVIEWED = 6;
+
+function Preview({ items, names }: { items: RoutineItem[]; names: string[] }): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <>
+      <View className="gap-1">
+        {items.slice(0, PREVIEWED).map(({ targetSets, targetReps }, index) => (
+          <View key={index} className="flex-row gap-3">
+            <Text variant="small" numberOfLines={1} className="flex-1">
+              {names[index]}
+            </Text>
+            <Text variant="smallStrong" tone="muted" tabular numberOfLines={1} className="max-w-[40%]">
+              {targetReps
+                ? `${targetSets} × ${formatTargetReps(targetReps)}`
+                : t('workout.setCount', { count: targetSets })}
+            </Text>
+          </View>
+        ))}
+        {items.length > PREVIEWED && (
+          <Text variant="small" tone="muted">
+            {t('routines.home.more', { number: items.length - PREVIEWED })}
+          </Text>
+        )}
+      </View>
+      <View className="mb-1 flex-row items-center justify-center gap-2 rounded-2xl bg-primary py-[13px]">
+        <Icon glyph={Play} tone="onLight" size={18} />
+        <Text variant="action" tone="onLight">
+          {t('routines.home.go')}
+        </Text>
+      </View>
+    </>
+  );
 }
 
 export const RoutineCard = memo(function RoutineCard({
@@ -41,32 +78,36 @@ export const RoutineCard = memo(function RoutineCard({
         date: format.date(lastDone, lastDone.startsWith(thisYear) ? 'weekdayDayMonth' : 'dayMonthYear'),
       }),
   ];
+  const names = items.map(({ exerciseId }) => text.exercise(exercises[exerciseId]!));
   return (
-    <Card flush className="flex-row items-center" testID="routine-card">
+    <Card flush testID="routine-card">
       <Touchable
         label={t('routines.home.start', { name })}
         haptic="press"
         onPress={() => startWorkout({ routineId: id })}
-        className={`flex-1 flex-row items-center gap-3 pl-4 ${featured ? 'py-5' : 'py-3'}`}
+        className="gap-3 px-4 py-3"
       >
-        <View
-          className={`items-center justify-center rounded-full ${featured ? 'h-[52px] w-[52px] bg-primary' : 'h-[40px] w-[40px] bg-primary/10'}`}
-        >
-          <Icon glyph={Play} tone={featured ? 'onLight' : 'primary'} size={featured ? 24 : 18} />
+        <View className="flex-row items-center gap-3 pr-[32px]">
+          {!featured && <IconBadge icon={Play} />}
+          <View className="flex-1 gap-0.5">
+            <Text variant={featured ? 'figure' : 'heading'} numberOfLines={2}>
+              {name}
+            </Text>
+            {!featured && (
+              <Text variant="small" tone="muted" numberOfLines={2}>
+                {names.join(', ')}
+              </Text>
+            )}
+            <Text variant="captionStrong" tone="secondary">
+              {facts.filter(Boolean).join(' · ')}
+            </Text>
+          </View>
         </View>
-        <View className="flex-1 gap-0.5">
-          <Text variant={featured ? 'figure' : 'heading'} numberOfLines={2}>
-            {name}
-          </Text>
-          <Text variant="small" tone="muted" numberOfLines={featured ? 4 : 2}>
-            {items.map(({ exerciseId }) => text.exercise(exercises[exerciseId]!)).join(', ')}
-          </Text>
-          <Text variant="captionStrong" tone="secondary">
-            {facts.filter(Boolean).join(' · ')}
-          </Text>
-        </View>
+        {featured && <Preview items={items} names={names} />}
       </Touchable>
-      <RoutineMenu routine={routine} />
+      <View className="absolute right-1 top-1">
+        <RoutineMenu routine={routine} />
+      </View>
     </Card>
   );
 });

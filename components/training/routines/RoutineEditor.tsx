@@ -1,5 +1,5 @@
 import Plus from 'lucide-react-native/icons/plus';
-import { useMemo, useState, type ReactElement } from 'react';
+import { useEffect, useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/ui/Button';
 import { FieldError } from '@/components/ui/Field';
@@ -12,6 +12,7 @@ import { useExerciseLibrary } from '@/hooks/training/use-exercises';
 import { saveRoutine } from '@/hooks/training/use-programme';
 import { newItem, useRoutineForm } from '@/hooks/training/use-routine-form';
 import { goBack } from '@/hooks/ui/go-back';
+import { hideToast } from '@/hooks/ui/use-toast';
 import { useUnsavedGuard } from '@/hooks/ui/use-unsaved-guard';
 import type { Routine } from '@/src/types/training';
 import { byId } from '@/src/utils/collections';
@@ -29,6 +30,8 @@ export function RoutineEditor({ routine }: { routine?: Routine }): ReactElement 
   const releaseGuard = useUnsavedGuard(formState.isDirty);
   const [picking, setPicking] = useState(false);
   const supersets = supersetLabels(rows);
+  // An offer to undo a removal ends with the form.
+  useEffect(() => hideToast, []);
 
   const add = (ids: string[]): void => {
     setPicking(false);

@@ -10,7 +10,7 @@ import Unlink from 'lucide-react-native/icons/unlink';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { MenuButton } from '@/components/ui/Menu';
-import type { ItemsEdit } from '@/hooks/training/use-routine-form';
+import { restoring, type ItemsEdit } from '@/hooks/training/use-routine-form';
 import { useTrainingText } from '@/hooks/training/use-training-text';
 import { showUndo } from '@/hooks/ui/use-toast';
 import type { Exercise } from '@/src/types/training';
@@ -48,10 +48,7 @@ export function RoutineItemMenu({
   };
   const remove = (): void =>
     editItems((items) => {
-      const removed = items[index]!;
-      showUndo(t('workout.lift.removed', { exercise: name }), () =>
-        editItems((later) => insertAt(later, index, removed)),
-      );
+      showUndo(t('workout.lift.removed', { exercise: name }), () => editItems(restoring(items, index)));
       return items.filter((_, at) => at !== index);
     });
   return (

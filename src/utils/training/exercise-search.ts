@@ -1,4 +1,5 @@
 import { muscleGroupsOf, type MuscleGroup } from '@/constants/muscles';
+import { STARTER_ROUTINES } from '@/constants/starter-plans';
 import type { Instant } from '@/src/types/core';
 import type { ListedExercise } from '@/src/types/exercise-catalog';
 import type { Equipment, Exercise } from '@/src/types/training';
@@ -36,11 +37,14 @@ interface SearchOptions {
 }
 
 const TRAINED_BOOST = 0.25;
+const FAMILIAR_BOOST = 0.03;
 const SAME_MUSCLE_BOOST = 0.15;
+
+const STAPLES = new Set<string>(Object.values(STARTER_ROUTINES).flatMap((items) => items.map(([id]) => id)));
 
 const groupsOf = ({ primaryMuscles }: Exercise): MuscleGroup[] => muscleGroupsOf(primaryMuscles);
 
-/** Without a query: the latest trained first, then the user's own, then by name. */
+/** Without a query: the latest trained first, then the user's own, the common lifts, and the rest by name. */
 export function createExerciseSearch(
   { exercises, lastTrained }: ExerciseLibrary,
   { locale, keywordsOf, replacing }: SearchOptions,
@@ -54,11 +58,14 @@ export function createExerciseSearch(
       name: exerciseName(exercise, locale),
       sameMuscle: Number(groupsOf(exercise).some((group) => replaced.includes(group))),
       trainedAt: lastTrained[exercise.id] ?? 0,
-      own: Number(exercise.source === 'custom'),
+      familiarity: exercise.source === 'custom' ? 2 : Number(STAPLES.has(exercise.id)),
     }))
     .sort(
       (a, b) =>
-        b.sameMuscle - a.sameMuscle || b.trainedAt - a.trainedAt || b.own - a.own || compare(a.name, b.name),
+        b.sameMuscle - a.sameMuscle ||
+        b.trainedAt - a.trainedAt ||
+        b.familiarity - a.familiarity ||
+        compare(a.name, b.name),
     );
   const index = () =>
     createMatcher(ordered, {
@@ -66,8 +73,8 @@ export function createExerciseSearch(
         ...new Set([name, exercise.name, exercise.nameDe ?? '', ...exercise.aliases]),
       ],
       keywordsOf: ({ exercise }) => keywordsOf(exercise),
-      boostOf: ({ trainedAt, sameMuscle }) =>
-        (trainedAt ? TRAINED_BOOST : 0) + sameMuscle * SAME_MUSCLE_BOOST,
+      boostOf: ({ trainedAt, sameMuscle, familiarity }) =>
+        (trainedAt ? TRAINED_BOOST : 0) + sameMuscle * SAME_MUSCLE_BOOST + familiarity * FAMILIAR_BOOST,
     });
   // Built at the first keystroke, so that the list opens at once.
   let matcher: ReturnType<typeof index> | undefined;

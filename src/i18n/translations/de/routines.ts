@@ -14,6 +14,8 @@ export const routines: Translation<typeof english> = {
     startEmpty: 'Leer starten',
     create: 'Routine erstellen',
     start: '{{name}} starten',
+    go: 'Starten',
+    more: '+{{number}} weitere',
     next: 'Als Nächstes in {{plan}}',
     lastDone: 'Zuletzt: {{date}}',
     running: 'Läuft gerade',

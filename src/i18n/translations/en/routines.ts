@@ -11,6 +11,8 @@ export const routines = {
     startEmpty: 'Start empty',
     create: 'Create a routine',
     start: 'Start {{name}}',
+    go: 'Start',
+    more: '+{{number}} more',
     next: 'Next in {{plan}}',
     lastDone: 'Last: {{date}}',
     running: 'In progress',
