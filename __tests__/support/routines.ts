@@ -1,14 +1,9 @@
 import type { RoutineDraft } from '@/src/types/routines';
 import type { RoutineItem } from '@/src/types/training';
-import { BENCH } from './training';
+import { aRoutine, BENCH } from './training';
 
 export const aRoutineItem = (exerciseId: string, changes: Partial<RoutineItem> = {}): RoutineItem => ({
-  exerciseId,
-  targetSets: 3,
-  targetReps: '8-12',
-  restSec: null,
-  supersetGroup: null,
-  note: null,
+  ...aRoutine([exerciseId]).items[0]!,
   ...changes,
 });
 
