@@ -3,7 +3,6 @@ import { QueryClientProvider } from '@tanstack/react-query';
 import { router, SplashScreen, Stack, type ErrorBoundaryProps } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
 import { useEffect, type ReactElement } from 'react';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { Onboarding } from '@/components/settings/Onboarding';
 import { FailurePage } from '@/components/ui/FailurePage';
 import { Overlays } from '@/components/ui/Overlays';
@@ -72,11 +71,9 @@ function StartupGate(): ReactElement | null {
 
 export default function RootLayout(): ReactElement {
   return (
-    <GestureHandlerRootView style={{ flex: 1 }}>
-      <QueryClientProvider client={queryClient}>
-        <StatusBar style="auto" />
-        <StartupGate />
-      </QueryClientProvider>
-    </GestureHandlerRootView>
+    <QueryClientProvider client={queryClient}>
+      <StatusBar style="auto" />
+      <StartupGate />
+    </QueryClientProvider>
   );
 }

@@ -23,6 +23,37 @@
         max-width: 520px;
         margin: 0 auto;
       }
+      /* The animations of components/ui/Motion.web.tsx. */
+      @media (prefers-reduced-motion: no-preference) {
+        .web-spring {
+          transition: scale 250ms cubic-bezier(0.3, 2, 0.6, 1);
+        }
+        .web-spring:active {
+          scale: 0.96;
+        }
+        .web-fill {
+          transition: translate 300ms;
+        }
+        .web-pulse {
+          animation: pulse 800ms alternate infinite;
+        }
+        .web-drop-in {
+          animation: drop-in 200ms;
+        }
+      }
+      @keyframes pulse {
+        from {
+          opacity: 0.3;
+        }
+        to {
+          opacity: 0.6;
+        }
+      }
+      @keyframes drop-in {
+        from {
+          translate: 0 -24px;
+        }
+      }
     </style>
   </head>
   <body>

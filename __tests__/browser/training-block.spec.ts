@@ -61,7 +61,7 @@ test('a six-week block with a missed target, a stall, a swap and a superset', as
   await button(page, `Apply the suggestion for ${PRESS}`).click();
   await chooseFromMenu(page, CURL, 'Swap exercise');
   await page.getByRole('dialog').getByRole('textbox').fill('hamer curl dumbbell');
-  await page.getByRole('dialog').getByText(SWAPPED).first().click();
+  await page.getByRole('dialog').getByText(SWAPPED, { exact: true }).click();
   await expect(page.getByRole('heading', { name: SWAPPED })).toBeVisible();
   await chooseFromMenu(page, PRESS, 'Superset with the next exercise');
   await logReps(10, 9, 10);

@@ -210,7 +210,8 @@ test('warm-ups use the plates that the user has, and an exercise keeps its own u
 test('a past workout is added, filled from a routine and given its times', async ({ page }) => {
   await startUpper(page);
   await page.goto('/history');
-  await button(page, /Add past workout/i).click();
+  await button(page, 'Add past workout').click();
+  await button(page, 'Add').click();
   await button(page, 'Upper').click();
   await logSet(page);
   await button(page, /^Name and times/).click();

@@ -1,8 +1,7 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
-import Animated, { useAnimatedStyle, useSharedValue, withSpring } from 'react-native-reanimated';
 import type { Tone } from '@/constants/colors';
 import { Icon, type Glyph } from './Icon';
+import { Spring } from './Motion';
 import { Text, type TextVariant } from './Text';
 import { Touchable } from './Touchable';
 
@@ -20,8 +19,6 @@ const sizes = {
   medium: { box: 'px-5 py-[13px]', text: 'action' },
   large: { box: 'px-6 py-[16px]', text: 'bigAction' },
 } satisfies Record<string, { box: string; text: TextVariant }>;
-
-const SPRING = { damping: 10, stiffness: 300, mass: 1 };
 
 export interface ButtonProps {
   title: string;
@@ -46,19 +43,16 @@ export function Button({
   disabled,
   className,
 }: ButtonProps): ReactElement {
-  const scale = useSharedValue(1);
-  const springing = useAnimatedStyle(() => ({ transform: [{ scale: scale.get() }] }));
   const { box, tone } = variants[variant];
   return (
-    <View className={className}>
-      <Animated.View style={springing}>
+    <Spring className={className}>
+      {(pressHandlers) => (
         <Touchable
           label={label}
           onPress={onPress}
           disabled={disabled}
           haptic={variant === 'danger' ? 'warning' : 'press'}
-          onPressIn={() => scale.set(withSpring(0.96, SPRING))}
-          onPressOut={() => scale.set(withSpring(1, SPRING))}
+          {...pressHandlers}
           className={`flex-row items-center justify-center gap-2 rounded-2xl border-2 ${box} ${sizes[size].box}`}
         >
           {icon && <Icon glyph={icon} tone={tone} size={18} />}
@@ -66,7 +60,7 @@ export function Button({
             {title}
           </Text>
         </Touchable>
-      </Animated.View>
-    </View>
+      )}
+    </Spring>
   );
 }

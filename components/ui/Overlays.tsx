@@ -1,12 +1,12 @@
 import { useEffect, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo, Modal, ScrollView, View } from 'react-native';
-import Animated, { FadeInUp } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useDialog } from '@/hooks/ui/use-dialog';
 import { hideToast, useToast } from '@/hooks/ui/use-toast';
 import { useIsTopLayer } from '@/hooks/ui/use-top-layer';
 import { Button } from './Button';
+import { DropIn } from './Motion';
 import { Text } from './Text';
 import { TextButton } from './TextButton';
 
@@ -31,21 +31,19 @@ function ToastBar(): ReactElement | null {
   };
   // Taps pass through everything but Undo, so a toast never holds up the next entry.
   return (
-    <Animated.View
-      entering={FadeInUp.duration(200)}
-      pointerEvents="box-none"
-      style={{ position: 'absolute', top, left: 14, right: 14 }}
-    >
-      <View pointerEvents="none" className={`absolute inset-0 rounded-xl ${box}`} />
-      <View pointerEvents="box-none" className="min-h-touch flex-row items-center pl-4 pr-2">
-        <View role="alert" pointerEvents="none" className="flex-1 py-2.5">
-          <Text variant="smallStrong" tone={tone}>
-            {toast.text}
-          </Text>
+    <View pointerEvents="box-none" className="absolute inset-x-4" style={{ top }}>
+      <DropIn>
+        <View pointerEvents="none" className={`absolute inset-0 rounded-xl ${box}`} />
+        <View pointerEvents="box-none" className="min-h-touch flex-row items-center pl-4 pr-2">
+          <View role="alert" pointerEvents="none" className="flex-1 py-2.5">
+            <Text variant="smallStrong" tone={tone}>
+              {toast.text}
+            </Text>
+          </View>
+          {toast.undo && <TextButton title={t('common.undo')} tone={tone} onPress={undo} />}
         </View>
-        {toast.undo && <TextButton title={t('common.undo')} tone={tone} onPress={undo} />}
-      </View>
-    </Animated.View>
+      </DropIn>
+    </View>
   );
 }
 

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import Animated, { useReducedMotion } from 'react-native-reanimated';
 import type { Hue } from '@/constants/colors';
 import { usePalette } from '@/hooks/ui/use-palette';
+import { Fill } from './Motion';
 
 interface ProgressBarProps {
   label: string;
@@ -24,16 +24,7 @@ export function ProgressBar({ label, share, hue = 'primary', height = 6 }: Progr
       className="overflow-hidden rounded-full bg-border"
       style={{ height }}
     >
-      <Animated.View
-        style={{
-          height,
-          width: `${percent}%`,
-          borderRadius: height,
-          backgroundColor: usePalette()[hue],
-          transitionProperty: 'width',
-          transitionDuration: useReducedMotion() ? 0 : 300,
-        }}
-      />
+      <Fill percent={percent} height={height} color={usePalette()[hue]} />
     </View>
   );
 }

@@ -3,6 +3,7 @@ import { useFieldArray, useForm, type UseFormReturn } from 'react-hook-form';
 import type { RoutineDraft } from '@/src/types/routines';
 import type { Exercise, RoutineItem } from '@/src/types/training';
 import { insertAt } from '@/src/utils/collections';
+import { countsReps } from '@/src/utils/training/exercise-rules';
 import { DEFAULT_REP_RANGE } from '@/src/utils/training/rep-range';
 import { tidySupersets } from '@/src/utils/training/supersets';
 import { routineSchema, type RoutineForm, type RoutineItemForm } from '@/src/validators/routine';
@@ -15,8 +16,6 @@ interface RoutineEditing {
   /** Rearranges the exercises, keeping what was typed and leaving no broken superset. */
   editItems(edit: ItemsEdit): void;
 }
-
-export const countsReps = ({ tracking }: Exercise): boolean => tracking !== 'time' && tracking !== 'distance';
 
 export const newItem = (exercise: Exercise): RoutineItemForm => ({
   exerciseId: exercise.id,

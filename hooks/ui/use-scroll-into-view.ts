@@ -1,6 +1,5 @@
 import { useCallback, useRef, type RefObject } from 'react';
-import type { ScrollView, ScrollViewProps, View } from 'react-native';
-import { useReducedMotion } from 'react-native-reanimated';
+import { AccessibilityInfo, type ScrollView, type ScrollViewProps, type View } from 'react-native';
 
 interface ScrollIntoView {
   scrollProps: ScrollViewProps & { ref: RefObject<ScrollView | null> };
@@ -14,21 +13,18 @@ export function useScrollIntoView(): ScrollIntoView {
   const ref = useRef<ScrollView>(null);
   const contentRef = useRef<View>(null);
   const viewport = useRef({ top: 0, height: 0 });
-  const animated = !useReducedMotion();
-  const reveal = useCallback(
-    (target: View) => {
-      // By then whatever changed with the target has been laid out.
-      setTimeout(() => {
-        if (!contentRef.current) return;
-        target.measureLayout(contentRef.current, (_x, y, _width, height) => {
-          const { top, height: visible } = viewport.current;
-          if (y >= top && y + height <= top + visible) return;
-          ref.current?.scrollTo({ y: Math.max(0, y - (visible - height) / 2), animated });
-        });
-      }, 120);
-    },
-    [animated],
-  );
+  const reveal = useCallback((target: View) => {
+    // By then whatever changed with the target has been laid out.
+    setTimeout(async () => {
+      const animated = !(await AccessibilityInfo.isReduceMotionEnabled());
+      if (!contentRef.current) return;
+      target.measureLayout(contentRef.current, (_x, y, _width, height) => {
+        const { top, height: visible } = viewport.current;
+        if (y >= top && y + height <= top + visible) return;
+        ref.current?.scrollTo({ y: Math.max(0, y - (visible - height) / 2), animated });
+      });
+    }, 120);
+  }, []);
   return {
     contentRef,
     reveal,

@@ -5,10 +5,7 @@ import { settingsSchema, type Settings } from '@/src/validators/settings';
 
 export async function readSettings(tx: Tx): Promise<Settings> {
   const rows = await tx.select().from(settings);
-  const stored = new Map(rows.map(({ key, value }) => [key, JSON.parse(value) as unknown]));
-  return settingsSchema.parse(
-    Object.fromEntries(Object.keys(settingsSchema.shape).map((key) => [key, stored.get(key)])),
-  );
+  return settingsSchema.parse(Object.fromEntries(rows.map(({ key, value }) => [key, JSON.parse(value)])));
 }
 
 export async function writeSettings(tx: Tx, changes: Partial<Settings>): Promise<void> {

@@ -14,7 +14,7 @@ export async function expectRow(page: Page, name: string, content: string | RegE
 export async function pickExercises(page: Page, ...names: string[]) {
   for (const name of names) {
     await page.getByRole('dialog').getByRole('textbox').fill(name);
-    await page.getByRole('dialog').getByRole('checkbox', { name }).first().click();
+    await page.getByRole('dialog').locator(`[role=checkbox][aria-label^="${name}"]`).first().click();
   }
   await page
     .getByRole('dialog')

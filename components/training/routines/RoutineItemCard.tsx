@@ -8,7 +8,7 @@ import { Chip } from '@/components/ui/Chip';
 import { FormField } from '@/components/ui/FormField';
 import { Text } from '@/components/ui/Text';
 import { useSettings } from '@/hooks/settings/use-settings';
-import { countsReps } from '@/hooks/training/use-routine-form';
+import { countsReps } from '@/src/utils/training/exercise-rules';
 import { useTrainingText } from '@/hooks/training/use-training-text';
 import type { RoutineDraft } from '@/src/types/routines';
 import { DEFAULT_REP_RANGE, parseRepRange } from '@/src/utils/training/rep-range';

@@ -94,28 +94,12 @@ interface SetRowProps {
   onReveal: (row: View) => void;
 }
 
-export const SetRow = memo(function SetRow(props: SetRowProps): ReactElement {
-  const {
-    editor,
-    liftId,
-    exercise,
-    rules,
-    set,
-    number,
-    last,
-    verdict,
-    isRecord,
-    inDock,
-    onOpenMenu,
-    onReveal,
-  } = props;
+type CellsProps = Omit<SetRowProps, 'inDock' | 'onReveal'>;
+
+const Cells = memo(function Cells(props: CellsProps): ReactElement {
+  const { editor, liftId, exercise, rules, set, number, last, verdict, isRecord, onOpenMenu } = props;
   const { t } = useTranslation();
   const text = useTrainingText();
-  const row = useRef<View>(null);
-  useEffect(() => {
-    if (inDock && row.current) onReveal(row.current);
-  }, [inDock, onReveal]);
-
   const name = text.setName(exercise, set.type, number);
   const details = [
     text.set(set, exercise),
@@ -125,9 +109,8 @@ export const SetRow = memo(function SetRow(props: SetRowProps): ReactElement {
     isRecord && t('workout.set.recordSpoken'),
   ];
   const hue = TYPE_HUES[set.type];
-  const frame = inDock ? 'border-primary' : 'border-transparent';
   return (
-    <View ref={row} className={`flex-row rounded-xl border-2 ${frame} ${set.done ? 'bg-success/10' : ''}`}>
+    <>
       <Touchable
         label={t('common.optionsFor', { name })}
         onPress={() => onOpenMenu(set.id)}
@@ -179,6 +162,23 @@ export const SetRow = memo(function SetRow(props: SetRowProps): ReactElement {
             : editor.tick(liftId, set.id, rules)
         }
       />
+    </>
+  );
+});
+
+/** The frame is apart from the cells, so that the dock moving on to a set does not draw them again. */
+export const SetRow = memo(function SetRow({ inDock, onReveal, ...cells }: SetRowProps): ReactElement {
+  const row = useRef<View>(null);
+  useEffect(() => {
+    if (inDock && row.current) onReveal(row.current);
+  }, [inDock, onReveal]);
+  const frame = inDock ? 'border-primary' : 'border-transparent';
+  return (
+    <View
+      ref={row}
+      className={`flex-row rounded-xl border-2 ${frame} ${cells.set.done ? 'bg-success/10' : ''}`}
+    >
+      <Cells {...cells} />
     </View>
   );
 });

@@ -36,3 +36,5 @@ export const usesBarbell = ({ equipment, tracking }: Exercise): boolean =>
 /** The nearest multiple of the step; a tie goes down. */
 export const roundToStep = (value: number, step: number): number =>
   Math.round(Math.ceil(value / step - 0.5 - 1e-9) * step * 1000) / 1000 + 0;
+
+export const countsReps = ({ tracking }: Exercise): boolean => tracking !== 'time' && tracking !== 'distance';

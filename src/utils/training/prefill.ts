@@ -1,4 +1,5 @@
 import type { Exercise, Lift, Prescription, SetType, SetValues, WorkoutSet } from '@/src/types/training';
+import { countsReps } from './exercise-rules';
 import { isMainSet } from './progression';
 import { parseRepRange } from './rep-range';
 import { isWithinLimits } from './volume';
@@ -44,8 +45,9 @@ export function prefilledLift(
   const firstSurplus = main[wanted];
   const kept = firstSurplus ? usable.slice(0, usable.indexOf(firstSurplus)) : usable;
 
-  const countsReps = exercise.tracking !== 'time' && exercise.tracking !== 'distance';
-  const filler = main.at(-1) ?? { reps: (countsReps && parseRepRange(plan.targetReps ?? '')?.min) || null };
+  const filler = main.at(-1) ?? {
+    reps: (countsReps(exercise) && parseRepRange(plan.targetReps ?? '')?.min) || null,
+  };
   const sets = [
     ...kept.map((set) => plannedSet(newId(), set.type, set)),
     ...Array.from({ length: Math.max(0, wanted - main.length) }, () =>

@@ -4,7 +4,7 @@ import type { Equipment, Exercise, WorkoutSet } from '@/src/types/training';
 import { sumBy } from '../collections';
 import { clamp, fromKg, limitsIn } from '../units';
 import { repsInReserve } from './effort';
-import { roundToStep, stepOf, usesBarbell } from './exercise-rules';
+import { countsReps, roundToStep, stepOf, usesBarbell } from './exercise-rules';
 import { repRangeOf, type RepRange } from './rep-range';
 import { isWorkSet } from './volume';
 
@@ -134,8 +134,7 @@ function loadLadder({ exercise, unit }: ProgressionInput, topLoad: number) {
 /** What to lift next, or null without history. The first rule that matches wins. */
 export function suggestNext(input: ProgressionInput): Suggestion | null {
   const { exercise, daysOff, targetSets } = input;
-  if (!exercise.suggestsProgression || exercise.tracking === 'time' || exercise.tracking === 'distance')
-    return null;
+  if (!exercise.suggestsProgression || !countsReps(exercise)) return null;
   const [last, ...earlier] = sessionsOf(input);
   if (!last) return null;
 

@@ -1,9 +1,7 @@
 import type { Lift, RoutineItem, Workout, WorkoutSet } from '@/src/types/training';
+import { isMainSet } from './progression';
 
 const DEFAULT_REPS = '8-12';
-
-/** A routine counts neither warm-ups nor drops. */
-const isPlanned = ({ type }: WorkoutSet): boolean => type === 'working' || type === 'failure';
 
 function repRangeOf(sets: readonly WorkoutSet[]): string {
   const reps = sets.flatMap((set) => (set.reps ? [set.reps] : []));
@@ -13,7 +11,7 @@ function repRangeOf(sets: readonly WorkoutSet[]): string {
 }
 
 function itemFrom({ exerciseId, targetReps, restSec, supersetGroup, sets }: Lift): RoutineItem {
-  const planned = sets.filter(isPlanned);
+  const planned = sets.filter(isMainSet);
   return {
     exerciseId,
     targetSets: Math.max(1, planned.length),
