@@ -17,7 +17,7 @@ function StandingRecord({ record, exercise }: { record: PersonalRecord; exercise
   return (
     <View className="flex-row items-center gap-3">
       <Text variant="caption" tone="muted" className="flex-1">
-        {`${kind}\n${source} · ${format.date(record.date, 'dayMonthYear')}`}
+        {`${kind} · ${format.date(record.date, 'dayMonthYear')}\n${source}`}
       </Text>
       <Text variant="heading" tone="accent">
         {value}
@@ -39,7 +39,7 @@ export function RecordRow({ exercise, records }: ExerciseRecords): ReactElement 
       label={[name, ...spoken].join(', ')}
       haptic="select"
       onPress={() => router.navigate(`/exercises/${exercise.id}`)}
-      className="gap-1 px-4 py-2"
+      className="gap-1.5 px-4 py-2"
     >
       <Text variant="strong">{name}</Text>
       {records.map((record) => (

@@ -20,7 +20,7 @@ interface WeeklyProps {
 export function WeeklyTiles({ weeks, metric }: WeeklyProps): ReactElement {
   const text = useWeeklyText(metric);
   return (
-    <View className="flex-row flex-wrap justify-around gap-2">
+    <View className="flex-row flex-wrap justify-around gap-x-4 gap-y-2">
       {text.figures(weeks).map((figure) => (
         // A total of eight digits needs more than half the row.
         <View key={figure.label} className="min-w-[35%] grow flex-row">
@@ -60,6 +60,7 @@ export function WeeklyChart({ weeks, metric }: WeeklyProps): ReactElement | null
   const values = finished.map((week) => week[metric]);
   return (
     <LineChart
+      fromZero
       points={finished.map(({ start, workouts, volumeKg }) => ({
         date: start,
         value: metric === 'volumeKg' ? fromKg(volumeKg, units) : workouts,

@@ -21,6 +21,8 @@ interface LineChartProps {
   /** The chart in words, shown below it. */
   summary: string;
   height?: number;
+  /** For counts and totals, where the distance from zero matters. */
+  fromZero?: boolean;
 }
 
 const MAX_DOTTED_POINTS = 30;
@@ -87,13 +89,14 @@ function Plot({
   );
 }
 
-export function LineChart({ points, summary, height = 180 }: LineChartProps): ReactElement {
+export function LineChart({ points, summary, height = 180, fromZero }: LineChartProps): ReactElement {
   const format = useFormat();
   const [width, setWidth] = useState(0);
   const shown = thinOut(points, MAX_CHART_POINTS);
   const ticks = axisTicks(
     shown.flatMap(({ value, reading, band }) => [
       value,
+      fromZero ? 0 : value,
       reading ?? value,
       band?.low ?? value,
       band?.high ?? value,
@@ -112,7 +115,7 @@ export function LineChart({ points, summary, height = 180 }: LineChartProps): Re
           ))}
         </View>
         <View className="flex-1" onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}>
-          <View className="overflow-hidden" style={{ height: height + 20, width }}>
+          <View testID="plot" className="overflow-hidden" style={{ height: height + 20, width }}>
             {width > 0 && <Plot points={shown} ticks={ticks} width={width} height={height} />}
           </View>
           <View className={`flex-row ${from === to ? 'justify-center' : 'justify-between'}`}>

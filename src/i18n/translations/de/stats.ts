@@ -34,7 +34,7 @@ export const stats: Translation<typeof english> = {
     thisWeek: 'Diese Woche',
     weekOf: 'Ab {{date}}',
     latest: 'Letzte Wochen',
-    chart: 'Abgeschlossene Wochen liegen zwischen {{least}} und {{most}}.',
+    chart: 'Niedrigste abgeschlossene Woche: {{least}}. Höchste: {{most}}.',
     rule: 'Wochen beginnen am Montag. Der Schnitt lässt die laufende Woche aus und zählt Wochen ohne Training mit.',
     volumeRule: 'Volumen ist Gewicht × Wiederholungen der abgehakten Sätze, ohne Aufwärmsätze.',
   },
