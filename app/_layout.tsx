@@ -4,12 +4,14 @@ import { router, SplashScreen, Stack, type ErrorBoundaryProps } from 'expo-route
 import { StatusBar } from 'expo-status-bar';
 import { useEffect, type ReactElement } from 'react';
 import { Onboarding } from '@/components/settings/Onboarding';
+import { RestoreButton } from '@/components/transfer/backup/RestoreButton';
 import { FailurePage } from '@/components/ui/FailurePage';
 import { Overlays } from '@/components/ui/Overlays';
 import { queryClient } from '@/hooks/data/query-client';
 import { useReminderSync } from '@/hooks/nutrition/intake/use-reminder-sync';
 import { useSettings } from '@/hooks/settings/use-settings';
 import { useChosenLanguage, useStartup } from '@/hooks/settings/use-startup';
+import { useUsageCounting } from '@/hooks/settings/use-usage';
 import { usePalette } from '@/hooks/ui/use-palette';
 import { i18n, translateMessage } from '@/src/i18n/i18n';
 
@@ -37,6 +39,7 @@ export function ErrorBoundary({ retry }: ErrorBoundaryProps): ReactElement {
 /** Apart from the navigator, so that its re-renders stay its own. */
 function BackgroundWork(): null {
   useReminderSync();
+  useUsageCounting();
   return null;
 }
 
@@ -47,7 +50,13 @@ function Navigation(): ReactElement {
   const contentStyle = { backgroundColor: usePalette().page };
   return (
     <>
-      {disclaimerAccepted ? <Stack screenOptions={{ headerShown: false, contentStyle }} /> : <Onboarding />}
+      {disclaimerAccepted ? (
+        <Stack screenOptions={{ headerShown: false, contentStyle }} />
+      ) : (
+        <Onboarding>
+          <RestoreButton />
+        </Onboarding>
+      )}
       <Overlays />
       <BackgroundWork />
     </>

@@ -5,6 +5,7 @@ import type { Images } from '@/src/types/images';
 import type { Notifications } from '@/src/types/notifications';
 import type { ProductCatalog } from '@/src/types/products';
 import type { PickedFile } from '@/src/types/streams';
+import type { UsageEndpoint } from '@/src/types/usage';
 import { cryptography } from './device/cryptography';
 import { files } from './device/files';
 import { randomId } from './device/ids';
@@ -15,8 +16,9 @@ import { pickFile } from './device/pick-file';
 import { claimDatabase } from './device/single-instance';
 import { copyDatabase, openConnection } from './device/sqlite';
 import { stageDatabase } from './device/staged-database';
-import { OPEN_FOOD_FACTS } from './remote/config';
+import { OPEN_FOOD_FACTS, USAGE_URL } from './remote/config';
 import { createOpenFoodFacts } from './remote/open-food-facts';
+import { createUsageEndpoint } from './remote/usage';
 import { installExerciseCatalog } from './training/exercise-catalog';
 import type { BackupHost } from './transfer/backup/host';
 import { sweepPhotos } from './transfer/backup/photo-sweep';
@@ -26,6 +28,7 @@ export interface Runtime extends BackupHost {
   images: Images;
   /** One client serves the whole app, since it counts the requests. */
   products: ProductCatalog;
+  usage: UsageEndpoint | null;
   pickFile(): Promise<PickedFile | null>;
   createOutgoingFile(name: string): Promise<OutgoingFile | null>;
 }
@@ -50,6 +53,7 @@ export async function startRuntime(): Promise<Runtime> {
       files,
       images,
       products: createOpenFoodFacts({ ...OPEN_FOOD_FACTS, clock }),
+      usage: createUsageEndpoint(USAGE_URL),
       cryptography,
       stageDatabase,
       copyDatabase,

@@ -1,7 +1,10 @@
 import Apple from 'lucide-react-native/icons/apple';
+import Archive from 'lucide-react-native/icons/archive';
 import Download from 'lucide-react-native/icons/download';
+import Info from 'lucide-react-native/icons/info';
 import Pill from 'lucide-react-native/icons/pill';
 import Scale from 'lucide-react-native/icons/scale';
+import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import Target from 'lucide-react-native/icons/target';
 import User from 'lucide-react-native/icons/user';
 import type { ReactElement } from 'react';
@@ -9,11 +12,15 @@ import { useTranslation } from 'react-i18next';
 import { GeneralSettings } from '@/components/settings/GeneralSettings';
 import { SettingsLinks } from '@/components/settings/SettingsLinks';
 import { TrainingSettings } from '@/components/settings/TrainingSettings';
+import { UsageSettings } from '@/components/settings/UsageSettings';
 import { Screen } from '@/components/ui/Screen';
 import { SectionLabel } from '@/components/ui/SectionLabel';
+import { useLastBackup } from '@/hooks/transfer/use-backup';
+import { useBackupDate } from '@/hooks/transfer/use-backup-date';
 
 export default function SettingsTab(): ReactElement {
   const { t } = useTranslation();
+  const lastBackup = useBackupDate(useLastBackup());
   return (
     <Screen tab title={t('common.tabs.settings')}>
       <GeneralSettings />
@@ -30,7 +37,25 @@ export default function SettingsTab(): ReactElement {
         ]}
       />
       <SectionLabel title={t('settings.sections.data')} />
-      <SettingsLinks links={[{ to: '/settings/catalogs', icon: Download, title: t('catalogs.title') }]} />
+      <SettingsLinks
+        links={[
+          {
+            to: '/transfer/backup',
+            icon: Archive,
+            title: t('backup.title'),
+            subtitle: lastBackup && `${t('backup.last')}: ${lastBackup}`,
+          },
+          { to: '/settings/catalogs', icon: Download, title: t('catalogs.title') },
+        ]}
+      />
+      <SectionLabel title={t('settings.sections.privacy')} />
+      <UsageSettings />
+      <SettingsLinks
+        links={[
+          { to: '/settings/privacy', icon: ShieldCheck, title: t('privacy.title') },
+          { to: '/settings/about', icon: Info, title: t('privacy.about.title') },
+        ]}
+      />
     </Screen>
   );
 }

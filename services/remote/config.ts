@@ -11,3 +11,5 @@ export const OPEN_FOOD_FACTS = {
 };
 
 export const CATALOG_ADDRESSES = extra.catalogs;
+
+export const USAGE_URL: string = extra.usageUrl;

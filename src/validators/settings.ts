@@ -38,6 +38,8 @@ export const settingsSchema = z.object({
   aiProvider: z.enum(['none', 'ondevice', 'keyed']).catch('none'),
   statsOptIn: z.boolean().catch(false),
   installId: z.string().nullable().catch(null),
+  /** Earlier ids whose erasure is not confirmed. */
+  installIdsToErase: z.array(z.string()).catch([]),
 });
 
 export type Settings = z.infer<typeof settingsSchema>;
