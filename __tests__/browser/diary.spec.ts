@@ -88,6 +88,18 @@ test('a usual food takes one tap, a double tap logs it once, and undo takes it b
   await expectStored(page, ENTRIES, [{ date: yesterday, meal: 'breakfast', grams: 80, kcal: 320 }]);
 });
 
+test('logging a search hit leaves the rows where they are', async ({ page }) => {
+  await openAfterBreakfast(page, yesterday, '/food/add?meal=lunch&query=egg');
+  const white = button(page, /^Log Egg white, raw/);
+  await white.hover();
+  const before = await white.boundingBox();
+  await white.click();
+  await expect(page.getByTestId('meal-tally')).toContainText('48');
+  await white.click();
+  await expect(page.getByTestId('meal-tally')).toContainText('96');
+  expect(await white.boundingBox()).toEqual(before);
+});
+
 test("yesterday's meal is repeated, then edited, moved, deleted and brought back", async ({ page }) => {
   await openAfterBreakfast(page, yesterday);
   await button(page, /^Same as yesterday: Breakfast/).click();

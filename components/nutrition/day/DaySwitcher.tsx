@@ -1,7 +1,7 @@
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
-import { useState, type ReactElement } from 'react';
+import { memo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button } from '@/components/ui/Button';
@@ -16,6 +16,7 @@ import { Touchable } from '@/components/ui/Touchable';
 import { useMonthTotals } from '@/hooks/nutrition/diary/use-diary';
 import { useDiaryText } from '@/hooks/nutrition/diary/use-diary-text';
 import { useFormat } from '@/hooks/ui/use-format';
+import { useStableHandler } from '@/hooks/ui/use-stable-handler';
 import type { LocalDate } from '@/src/types/core';
 import { addDays, addMonths, daysBetween } from '@/src/utils/local-day';
 
@@ -65,21 +66,35 @@ function CalendarSheet({
   );
 }
 
+const Arrow = memo(function Arrow({
+  days,
+  onStep,
+}: {
+  days: 1 | -1;
+  onStep: (days: number) => void;
+}): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <IconButton
+      icon={days < 0 ? ChevronLeft : ChevronRight}
+      tone="primary"
+      label={t(days < 0 ? 'diary.day.previous' : 'diary.day.next')}
+      onPress={() => onStep(days)}
+    />
+  );
+});
+
 export function DaySwitcher({ date, today, onChange }: DaySwitcherProps): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
   const [choosing, setChoosing] = useState(false);
+  const step = useStableHandler((days: number) => onChange(addDays(date, days)));
   const near = [t('common.yesterday'), t('common.today'), t('diary.tomorrow')][daysBetween(today, date) + 1];
   const shown = format.date(date, date.slice(0, 4) === today.slice(0, 4) ? 'weekdayDayMonth' : 'full');
   const day = near ? `${near}, ${shown}` : shown;
   return (
     <View className="-my-2 flex-row items-center">
-      <IconButton
-        icon={ChevronLeft}
-        tone="primary"
-        label={t('diary.day.previous')}
-        onPress={() => onChange(addDays(date, -1))}
-      />
+      <Arrow days={-1} onStep={step} />
       <Touchable
         label={t('diary.day.choose', { day })}
         onPress={() => setChoosing(true)}
@@ -90,12 +105,7 @@ export function DaySwitcher({ date, today, onChange }: DaySwitcherProps): ReactE
           {day}
         </Text>
       </Touchable>
-      <IconButton
-        icon={ChevronRight}
-        tone="primary"
-        label={t('diary.day.next')}
-        onPress={() => onChange(addDays(date, 1))}
-      />
+      <Arrow days={1} onStep={step} />
       {choosing && (
         <CalendarSheet date={date} today={today} onChange={onChange} onClose={() => setChoosing(false)} />
       )}

@@ -1,26 +1,22 @@
 import { router } from 'expo-router';
-import CookingPot from 'lucide-react-native/icons/cooking-pot';
-import Copy from 'lucide-react-native/icons/copy';
-import Plus from 'lucide-react-native/icons/plus';
 import Repeat from 'lucide-react-native/icons/repeat';
-import Trash from 'lucide-react-native/icons/trash';
 import { memo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Card } from '@/components/ui/Card';
 import { Icon } from '@/components/ui/Icon';
-import { IconButton } from '@/components/ui/IconButton';
-import { MenuButton } from '@/components/ui/Menu';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { copyEntries, deleteEntries } from '@/hooks/nutrition/diary/use-diary';
 import { useDiaryText } from '@/hooks/nutrition/diary/use-diary-text';
+import { useStableHandler } from '@/hooks/ui/use-stable-handler';
 import type { LocalDate } from '@/src/types/core';
 import type { DiaryMeal, FoodEntry, MainNutrient, MealSlot } from '@/src/types/diary';
 import { addDays } from '@/src/utils/local-day';
 import { totalOf } from '@/src/utils/nutrition/nutrient-sums';
 import { CopySheet } from './CopySheet';
 import { EntrySheet } from './EntrySheet';
+import { MealActions, type MealAction } from './MealActions';
 
 const EntryRow = memo(function EntryRow({
   entry,
@@ -96,7 +92,14 @@ export const MealCard = memo(function MealCard({
   const [editing, setEditing] = useState<FoodEntry | null>(null);
   const [copying, setCopying] = useState(false);
   const name = t(`diary.meals.${meal}`);
-  const go = (pathname: string) => (): void => router.navigate({ pathname, params: { date, meal } });
+  const act = useStableHandler((action: MealAction): unknown => {
+    if (action === 'copy') return setCopying(true);
+    if (action === 'clear') return deleteEntries(entries, name);
+    return router.navigate({
+      pathname: action === 'add' ? '/food/add' : '/recipes/edit',
+      params: { date, meal },
+    });
+  });
   const sum = (key: MainNutrient): string => text.total(key, totalOf(entries, key));
   return (
     <Card flush testID={`meal-${meal}`}>
@@ -113,27 +116,7 @@ export const MealCard = memo(function MealCard({
             >{`${sum('kcal')} · ${t('diary.short.protein')} ${sum('protein')}`}</Text>
           )}
         </View>
-        {entries.length > 0 && (
-          <MenuButton
-            title={name}
-            items={[
-              { title: t('diary.copy.meal'), icon: Copy, onPress: () => setCopying(true) },
-              { title: t('diary.copy.asRecipe'), icon: CookingPot, onPress: go('/recipes/edit') },
-              {
-                title: t('diary.copy.clear'),
-                icon: Trash,
-                destructive: true,
-                onPress: () => deleteEntries(entries, name),
-              },
-            ]}
-          />
-        )}
-        <IconButton
-          round
-          icon={Plus}
-          label={t('diary.day.addTo', { meal: name })}
-          onPress={go('/food/add')}
-        />
+        <MealActions name={name} hasEntries={entries.length > 0} onAction={act} />
       </View>
       {/* Keyed by position, so that another day reuses the rows. */}
       {entries.map((entry, index) => (

@@ -1,7 +1,8 @@
-import { useCallback, useMemo } from 'react';
+import type { UseQueryResult } from '@tanstack/react-query';
+import { useCallback, useMemo, useState } from 'react';
 import { useFoodSearch } from '@/hooks/nutrition/use-food-search';
 import type { Edible, Offer } from '@/src/types/diary';
-import type { Meal } from '@/src/types/nutrition';
+import type { FoodHit, Meal } from '@/src/types/nutrition';
 import { insertAt } from '@/src/utils/collections';
 import { basisOf, idOf, usualQuantity } from '@/src/utils/nutrition/helpings';
 import { useFavourites, useHabits } from './use-offers';
@@ -20,11 +21,28 @@ interface OfferList {
   offerFor(edible: Edible): Offer;
 }
 
+const idOfHit = (hit: FoodHit): string => (hit.kind === 'food' ? hit.food.id : hit.id);
+
+/** Logging a hit raises its rank. The first order of a query holds, so that a second tap meets the same row. */
+function useFirstOrder(
+  query: string,
+  { data: hits, isPlaceholderData, isFetching }: UseQueryResult<FoodHit[]>,
+): FoodHit[] | undefined {
+  const [first, setFirst] = useState<{ query: string; ids: string[] } | null>(null);
+  if (hits && !isPlaceholderData && !isFetching && first?.query !== query)
+    setFirst({ query, ids: hits.map(idOfHit) });
+  const ids = first?.query === query || isPlaceholderData ? first?.ids : undefined;
+  return useMemo(
+    () => (hits && ids ? [...hits].sort((a, b) => ids.indexOf(idOfHit(a)) - ids.indexOf(idOfHit(b))) : hits),
+    [hits, ids],
+  );
+}
+
 /** The search hits, or without a query one shelf, each at the amount last used. */
 export function useOfferList(meal: Meal, shelf: Shelf, query: string): OfferList {
   const queries = [useHabits(meal), useFavourites(), useRecipes(), useFoodSearch(query)] as const;
-  const [{ data: habits }, { data: favourites }, { data: recipes }, { data: hits, isPlaceholderData }] =
-    queries;
+  const [{ data: habits }, { data: favourites }, { data: recipes }, search] = queries;
+  const hits = useFirstOrder(query, search);
   const searching = query.trim() !== '';
   const offerFor = useCallback(
     (edible: Edible): Offer => ({
@@ -49,7 +67,7 @@ export function useOfferList(meal: Meal, shelf: Shelf, query: string): OfferList
       }),
     [hits, recipes, offerFor],
   );
-  const awaitsHits = !habits || (isPlaceholderData && found?.length === 0);
+  const awaitsHits = !habits || (search.isPlaceholderData && found?.length === 0);
   return {
     items: searching ? (awaitsHits ? undefined : found) : shelved,
     failed: queries.find(({ isError }) => isError),
