@@ -93,10 +93,12 @@ test('logging a search hit leaves the rows where they are', async ({ page }) => 
   const white = button(page, /^Log Egg white, raw/);
   await white.hover();
   const before = await white.boundingBox();
-  await white.click();
-  await expect(page.getByTestId('meal-tally')).toContainText('48');
-  await white.click();
-  await expect(page.getByTestId('meal-tally')).toContainText('96');
+  for (const kcal of ['48', '96', '144']) {
+    await expect(white).toBeEnabled();
+    await page.mouse.down();
+    await page.mouse.up();
+    await expect(page.getByTestId('meal-tally')).toContainText(kcal);
+  }
   expect(await white.boundingBox()).toEqual(before);
 });
 

@@ -98,14 +98,14 @@ export const DayTotals = memo(function DayTotals({
           <Text variant="smallStrong" tone="muted" className="grow">
             {meaning}
           </Text>
-          {targets && (
-            <Text
-              variant="smallStrong"
-              tone="muted"
-              tabular
-            >{`${format.number(eaten)} / ${format.number(targets.kcal)}`}</Text>
-          )}
-          <View className="-mr-1 self-center">
+          <View className="-mr-1 flex-row items-center gap-1 self-center">
+            {targets && (
+              <Text
+                variant="smallStrong"
+                tone="muted"
+                tabular
+              >{`${format.number(eaten)} / ${format.number(targets.kcal)}`}</Text>
+            )}
             <Icon glyph={ChevronRight} tone="muted" size={18} />
           </View>
         </View>
