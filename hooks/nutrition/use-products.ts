@@ -41,14 +41,19 @@ function productSources(): ProductSources {
 export const useIsOnline = (): boolean =>
   useSyncExternalStore(onlineManager.subscribe, () => onlineManager.isOnline());
 
-/** Sends nothing until `refetch` is called: Open Food Facts forbids searching while someone types. */
-export function useProductSearch(query: string): UseQueryResult<Product[]> {
+/**
+ * Sends nothing until `refetch` is called, since Open Food Facts forbids searching while someone types.
+ * `atOnce` is for a query that is final. Either way, a failed search is not repeated by itself.
+ */
+export function useProductSearch(query: string, { atOnce = false } = {}): UseQueryResult<Product[]> {
   const language = useTranslation().i18n.language.split('-')[0]!;
   const words = query.trim().toLowerCase();
   return useQuery({
     queryKey: ['productSearch', words, language],
     queryFn: () => searchProducts(productSources().products, words, language),
-    enabled: false,
+    enabled: atOnce,
+    retryOnMount: false,
+    refetchOnWindowFocus: false,
     ...KEPT_FOR_AN_HOUR,
   });
 }

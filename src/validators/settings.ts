@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { KEYED_PROVIDERS } from '@/src/types/capture';
 import type { BarAndPlates } from '@/src/types/training';
 
 const unknownNumber = z.number().nullable().catch(null);
@@ -36,6 +37,13 @@ export const settingsSchema = z.object({
   healthWrite: z.boolean().catch(false),
   aiEnabled: z.boolean().catch(false),
   aiProvider: z.enum(['none', 'ondevice', 'keyed']).catch('none'),
+  /** Set only while this database has a key in the keychain. */
+  aiConnection: z
+    .object({ provider: z.enum(KEYED_PROVIDERS), baseUrl: z.string(), model: z.string() })
+    .nullable()
+    .catch(null),
+  /** The address that the user agreed to send meals to. */
+  aiConsent: z.string().nullable().catch(null),
   statsOptIn: z.boolean().catch(false),
   installId: z.string().nullable().catch(null),
   /** Earlier ids whose erasure is not confirmed. */

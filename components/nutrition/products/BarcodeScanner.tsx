@@ -10,6 +10,7 @@ import { Skeleton } from '@/components/ui/QueryView';
 import { useBarcodeScan } from '@/hooks/nutrition/use-barcode-scan';
 import { goBack } from '@/hooks/ui/go-back';
 import { explainLoadError } from '@/src/i18n/i18n';
+import type { PlateCameraProps } from '@/src/types/capture';
 import type { MealSlot } from '@/src/types/diary';
 import { labelOfFood } from '@/src/utils/nutrition/food-label';
 import { LogFoodSheet } from '../add/LogFoodSheet';
@@ -19,13 +20,20 @@ import { LabelRow } from './LabelRow';
 import { ProductCredit } from './ProductCredit';
 import { ReviewSheet } from './ReviewSheet';
 
-export function BarcodeScanner({ slot }: { slot: MealSlot }): ReactElement {
+interface BarcodeScannerProps {
+  slot: MealSlot;
+  shutter?: PlateCameraProps['ref'];
+  /** Another sheet covers the camera. */
+  paused: boolean;
+}
+
+export function BarcodeScanner({ slot, shutter, paused }: BarcodeScannerProps): ReactElement {
   const { t } = useTranslation();
   const scan = useBarcodeScan();
   const { food, sheet } = scan;
   return (
     <>
-      <FoodCamera onBarcode={sheet || scan.pending ? null : scan.sight} />
+      <FoodCamera shutter={shutter} onBarcode={paused || sheet || scan.pending ? null : scan.sight} />
       {scan.pending && <Skeleton />}
       {scan.error && (
         <>

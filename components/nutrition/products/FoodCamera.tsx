@@ -1,51 +1,50 @@
-import { CameraView, type BarcodeSettings } from 'expo-camera';
 import { useIsFocused } from 'expo-router';
 import Flashlight from 'lucide-react-native/icons/flashlight';
 import FlashlightOff from 'lucide-react-native/icons/flashlight-off';
-import { useState, type ReactElement, type Ref } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { IconButton } from '@/components/ui/IconButton';
 import { Notice, PermissionNotice } from '@/components/ui/Notice';
+import { useDepthCamera } from '@/hooks/nutrition/capture/use-depth-camera';
 import { useCameraAccess } from '@/hooks/nutrition/use-camera-access';
+import type { PlateCameraProps } from '@/src/types/capture';
 import { readBarcode } from '@/src/utils/nutrition/barcode';
-
-const RETAIL_CODES: BarcodeSettings = { barcodeTypes: ['ean13', 'ean8', 'upc_a', 'upc_e'] };
+import { PlainCamera } from './PlainCamera';
 
 interface FoodCameraProps {
   /** Gets the normalised code, many times a second for as long as it is in view. Null stops the detection. */
   onBarcode: ((barcode: string) => void) | null;
-  ref?: Ref<CameraView>;
+  /** Set when photos are taken too. */
+  shutter?: PlateCameraProps['ref'];
 }
 
 /** The back camera, or why it cannot be shown. */
-export function FoodCamera({ onBarcode, ref }: FoodCameraProps): ReactElement {
+export function FoodCamera({ onBarcode, shutter }: FoodCameraProps): ReactElement {
   const { t } = useTranslation();
   const access = useCameraAccess();
   const focused = useIsFocused();
   const [failed, setFailed] = useState(false);
   const [torch, setTorch] = useState(false);
+  const [depthFailed, setDepthFailed] = useState(false);
+  const depth = useDepthCamera(shutter !== undefined && !depthFailed);
   if (access === 'denied') return <PermissionNotice text={t('foods.scan.denied')} />;
   if (failed) return <Notice text={t('foods.scan.noCamera')} hue="accent" />;
-  const report = ({ data }: { data: string }): void => {
-    const barcode = readBarcode(data);
+  const report = (code: string): void => {
+    const barcode = readBarcode(code);
     if (barcode) onBarcode?.(barcode);
   };
+  const camera = { ref: shutter, torch, onCode: onBarcode && report };
+  const running = access === 'granted' && focused;
   return (
-    <View className="aspect-[4/3] items-center justify-center overflow-hidden rounded-2xl bg-scrim">
-      {access === 'granted' && focused && (
-        <CameraView
-          ref={ref}
-          style={StyleSheet.absoluteFill}
-          enableTorch={torch}
-          barcodeScannerSettings={RETAIL_CODES}
-          onBarcodeScanned={onBarcode ? report : undefined}
-          onMountError={() => setFailed(true)}
-        />
-      )}
+    <View
+      className={`items-center justify-center overflow-hidden rounded-2xl bg-scrim ${shutter ? 'aspect-[3/4]' : 'aspect-[4/3]'}`}
+    >
+      {running && depth.Camera && <depth.Camera {...camera} onFailure={() => setDepthFailed(true)} />}
+      {running && depth.absent && <PlainCamera {...camera} onFailure={() => setFailed(true)} />}
       <View
         role="img"
-        aria-label={t('foods.scan.aim')}
+        aria-label={t(shutter ? 'capture.aim' : 'foods.scan.aim')}
         className="h-1/2 w-3/4 rounded-2xl border-2 border-on-dark"
       />
       <View className="absolute bottom-2 right-2 rounded-full bg-scrim/60">
