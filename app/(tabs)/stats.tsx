@@ -4,6 +4,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { BodyLink } from '@/components/body/BodyLink';
 import { MaintenanceCard } from '@/components/body/MaintenanceCard';
+import { MeasurementsCard } from '@/components/body/MeasurementsCard';
+import { VitalsCard } from '@/components/body/VitalsCard';
 import { WeightTrendCard } from '@/components/body/WeightTrendCard';
 import { InsightsCard } from '@/components/stats/InsightsCard';
 import { RecordsCard } from '@/components/stats/RecordsCard';
@@ -45,6 +47,8 @@ export default function StatsTab(): ReactElement {
           consistency: <WeeklyCard card="consistency" range={range} />,
           weight: <WeightTrendCard range={range} />,
           maintenance: <MaintenanceCard range={range} />,
+          measurements: <MeasurementsCard range={range} />,
+          vitals: <VitalsCard range={range} />,
         }}
       />
       <RowGroup>

@@ -27,6 +27,8 @@ interface LineChartProps {
 
 const MAX_DOTTED_POINTS = 30;
 const INSET = 6;
+const DASHES = [4, 4];
+const STUB = [{ value: 0, spacing: 0 }];
 
 function Plot({
   points,
@@ -55,31 +57,34 @@ function Plot({
   const readings = series((point) => point.reading);
   return (
     <GiftedLineChart
-      data={series((point) => point.value)}
-      data2={readings}
-      data3={series((point) => point.band?.low)}
-      data4={series((point) => point.band?.high)}
+      // The library mounts three label views for each point of the first series, so that one is a stub.
+      data={STUB}
+      data2={series((point) => point.band?.low)}
+      data3={series((point) => point.band?.high)}
+      data4={series((point) => point.value)}
+      data5={readings}
       width={width}
       height={height}
       maxValue={ticks.at(-1)! - floor}
       noOfSections={ticks.length - 1}
       initialSpacing={days === 0 ? width / 2 : INSET}
       endSpacing={INSET}
-      color1={palette.chartLine}
-      thickness1={3}
-      dataPointsColor1={palette.chartLine}
-      hideDataPoints1={points.length > (readings || first.band ? 1 : MAX_DOTTED_POINTS)}
-      color2="transparent"
-      dataPointsColor2={palette.secondaryText}
-      dataPointsRadius2={2.5}
+      hideDataPoints1
+      color2={palette.muted}
       color3={palette.muted}
-      color4={palette.muted}
+      thickness2={1}
       thickness3={1}
-      thickness4={1}
-      strokeDashArray3={[4, 4]}
-      strokeDashArray4={[4, 4]}
+      strokeDashArray2={DASHES}
+      strokeDashArray3={DASHES}
+      hideDataPoints2
       hideDataPoints3
-      hideDataPoints4
+      color4={palette.chartLine}
+      thickness4={3}
+      dataPointsColor4={palette.chartLine}
+      hideDataPoints4={points.length > (readings || first.band ? 1 : MAX_DOTTED_POINTS)}
+      color5="transparent"
+      dataPointsColor5={palette.secondaryText}
+      dataPointsRadius5={2.5}
       hideAxesAndRules
       hideYAxisText
       yAxisLabelWidth={0}

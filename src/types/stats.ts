@@ -12,6 +12,8 @@ export const STATS_CARDS = [
   'consistency',
   'weight',
   'maintenance',
+  'measurements',
+  'vitals',
 ] as const;
 export type StatsCardId = (typeof STATS_CARDS)[number];
 
