@@ -88,7 +88,7 @@ export type NodeDevice = NodeCore & BackupHost;
 export async function openNodeDevice(folder: string, clock?: Clock): Promise<NodeDevice> {
   mkdirSync(folder, { recursive: true });
   const sqlite = new Sqlite(join(folder, DATABASE_FILE));
-  sqlite.pragma('journal_mode = WAL');
+  sqlite.exec('PRAGMA journal_mode = WAL; PRAGMA cache_size = -32000');
   return {
     ...(await createNodeCore(clock, sqlite)),
     files: filesIn(folder),

@@ -2,7 +2,7 @@ import { cpSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';
 import Sqlite from 'better-sqlite3';
 import { DATABASE_FILE, type NodeDevice } from '@/scripts/support/node-device';
-import { readDiaryDay } from '@/services/nutrition/diary-day';
+import { readEntries } from '@/services/nutrition/diary-day';
 import { listOwnFoods } from '@/services/nutrition/own-foods';
 import { readSettings } from '@/services/settings/settings';
 import { readWorkouts } from '@/services/training/read-workouts';
@@ -36,7 +36,7 @@ async function expectWhole({ db, sqlite, files }: NodeDevice) {
     .flatMap(({ sets }) => sets);
   expect(ids).toHaveLength(16);
   expect(sets).toHaveLength(written.prepare('select count(*) from sets').pluck().get() as number);
-  expect((await db.read((tx) => readDiaryDay(tx, '2026-01-04'))).entries).toHaveLength(10);
+  expect(await db.read((tx) => readEntries(tx, '2026-01-04'))).toHaveLength(10);
   expect(await db.read(listOwnFoods)).toMatchObject([{ name: 'Müsli', kcal100: 400, fat100: null }]);
   expect(await db.read(readSettings)).toMatchObject({ disclaimerAccepted: true, heightCm: 175 });
   const photos = await Promise.all((await db.read(readPhotoPaths)).map(files.read));

@@ -68,9 +68,10 @@ export async function startArchive(
   let [index, size] = [0, header.bytes.length];
   const writeChunk = async (plain: Uint8Array): Promise<void> => {
     const sealed = await cipher.seal(plain, concatBytes(header.bytes, uint32(index++)));
-    const chunk = concatBytes(uint32(sealed.length), sealed);
-    refuseAboveLimit((size += chunk.length));
-    append(chunk);
+    for (const bytes of [uint32(sealed.length), sealed]) {
+      refuseAboveLimit((size += bytes.length));
+      append(bytes);
+    }
   };
   append(header.bytes);
   // It tells a wrong passphrase from damage further on.

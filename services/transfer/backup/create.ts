@@ -7,7 +7,7 @@ import { localDateOf } from '@/src/utils/local-day';
 import { CHUNK_BYTES, startArchive, type ArchiveWriter } from './archive';
 import { replaceDeviceSettings, writeLastBackup } from './device-settings';
 import { KEY_COST, type KeyCost } from './header';
-import { readPragma, withScratch, type BackupHost } from './host';
+import { readPragma, withScratch, withSmallCache, type BackupHost } from './host';
 import { readPhotoPaths } from './photo-sweep';
 
 export interface BackupOptions {
@@ -28,7 +28,7 @@ function writeDatabase(
   report: ReportProgress,
 ): Promise<string[]> {
   return withScratch(host, async (snapshot, scratch) => {
-    await host.db.exclusively((live) => host.copyDatabase(live, snapshot));
+    await host.db.exclusively((live) => withSmallCache(live, () => host.copyDatabase(live, snapshot)));
     await snapshot.exec('PRAGMA journal_mode = DELETE');
     const photos = await createDatabase(snapshot).write(async (tx) => {
       await replaceDeviceSettings(tx, []);
@@ -36,7 +36,7 @@ function writeDatabase(
       return readPhotoPaths(tx);
     });
     // Deleted rows stay readable in the file until it is rebuilt.
-    await snapshot.exec('VACUUM');
+    await withSmallCache(snapshot, () => snapshot.exec('VACUUM'));
     const size =
       Number(await readPragma(snapshot, 'page_count')) * Number(await readPragma(snapshot, 'page_size'));
     const reader = byteReader(await scratch.stream());

@@ -34,3 +34,14 @@ export async function withScratch<T>(
 
 export const readPragma = async (connection: SqlConnection, pragma: string): Promise<unknown> =>
   (await connection.query(`PRAGMA ${pragma}`, []))[0]?.[0];
+
+/** One pass over a whole database gains nothing from a cache, and would fill it with tens of megabytes. */
+export async function withSmallCache<T>(connection: SqlConnection, work: () => Promise<T>): Promise<T> {
+  const usual = Number(await readPragma(connection, 'cache_size'));
+  await connection.exec('PRAGMA cache_size = -2000');
+  try {
+    return await work();
+  } finally {
+    await connection.exec(`PRAGMA cache_size = ${usual}`).catch(console.warn);
+  }
+}

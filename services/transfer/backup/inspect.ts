@@ -18,7 +18,7 @@ import { PHOTO_FOLDER } from '../../training/photos';
 import { countInstalled } from '../catalogs/install';
 import { readLastBackup } from './device-settings';
 import { damaged } from './header';
-import { readPragma, type BackupHost } from './host';
+import { readPragma, withSmallCache, type BackupHost } from './host';
 import { readPhotoPaths } from './photo-sweep';
 
 const PHOTO_PATH = new RegExp(`^${PHOTO_FOLDER}/[\\w-]{1,100}\\.jpg$`);
@@ -69,7 +69,7 @@ async function checkAndUpdate(host: BackupHost, staged: SqlConnection): Promise<
 
 /** Refuses a database that this version could not run on, and brings any other up to date. */
 export const prepareStaged = (host: BackupHost, staged: SqlConnection): Promise<Prepared> =>
-  checkAndUpdate(host, staged).catch((cause: unknown) => {
+  withSmallCache(staged, () => checkAndUpdate(host, staged)).catch((cause: unknown) => {
     const explained = cause instanceof UserError && cause.detail.key.startsWith('backup.');
     throw explained ? cause : new UserError('backup.errors.unusable', undefined, { cause });
   });

@@ -2,7 +2,7 @@ import { createDatabase } from '@/src/db/client';
 import { migrate } from '@/src/db/migrate';
 import type { SqlConnection } from '@/src/types/sql';
 import { installExerciseCatalog } from '../../training/exercise-catalog';
-import { readPragma, withScratch, type BackupHost } from './host';
+import { readPragma, withScratch, withSmallCache, type BackupHost } from './host';
 import { withPhotoSweep } from './photo-sweep';
 
 /** The one step that changes the user's data. SQLite commits all of it or none. */
@@ -12,7 +12,7 @@ export async function overwrite(host: BackupHost, live: SqlConnection, staged: S
     // A database with a write-ahead log takes only pages of its own size.
     await staged.exec(`PRAGMA journal_mode = DELETE; PRAGMA page_size = ${Number(pageSize)}; VACUUM`);
   }
-  await host.copyDatabase(staged, live);
+  await withSmallCache(live, () => withSmallCache(staged, () => host.copyDatabase(staged, live)));
   // The replaced pages stay readable until the log has been written back.
   await live.exec('PRAGMA wal_checkpoint(TRUNCATE)').catch(console.warn);
 }
