@@ -8,6 +8,7 @@ import { createBackup } from '@/services/transfer/backup/create';
 import { readLastBackup } from '@/services/transfer/backup/device-settings';
 import { deleteAllData } from '@/services/transfer/backup/replace';
 import { CATALOG_VERSION } from '@/src/utils/training/exercise-catalog';
+import type { Settings } from '@/src/validators/settings';
 import {
   addWorkout,
   aDevice,
@@ -24,12 +25,14 @@ import { aLift, aSet, aWorkout, BENCH } from '../../support/training';
 
 const CONSENT = {
   installId: 'id-of-this-install',
+  installIdsToErase: ['id-to-erase'],
   statsOptIn: true,
   aiEnabled: true,
   aiProvider: 'keyed',
   healthRead: true,
+  healthWrite: true,
   supplementReminders: true,
-} as const;
+} satisfies Partial<Settings>;
 
 test('backup then restore returns every row and every photo byte', async () => {
   const target = await aUsedDevice(2);

@@ -172,21 +172,22 @@ test('an app that dies at any step starts with all the old data or all the new',
   expect(outcomes).toMatch(/^o{20,}n{3,}$/);
 });
 
-test('a full disk at any step is reported and changes nothing, unless the switch is already made', async () => {
+test('a restore that meets a full disk at any step changes nothing, or succeeds and says so', async () => {
   const source = await aUsedDevice(1);
-  const [backup, after] = [await backUp(source), await contentsOf(source)];
+  const [backup, after, earlier] = [await backUp(source), await contentsOf(source), await backUp(target)];
   const warn = jest.spyOn(console, 'warn').mockImplementation(() => undefined);
-  let failing = 0;
-  for (; ; failing++) {
-    let step = 0;
+  let refusals = 0;
+  for (let failing = 0, step = 1; failing < step; failing++) {
+    step = 0;
     const full = watched(target, () => {
       if (step++ === failing) throw new Error('disk full');
     });
-    if (await restore(full, backup).catch(() => false)) break;
-    expect(await contentsOf(target)).toBe(before);
+    const restored = await restore(full, backup).catch(() => false);
+    if (restored) await sweepPhotos(target);
+    expect(await contentsOf(target)).toBe(restored ? after : before);
+    if (restored) await restore(target, earlier);
+    else refusals++;
   }
-  await sweepPhotos(target);
-  expect(failing).toBeGreaterThan(20);
-  expect(await contentsOf(target)).toBe(after);
+  expect(refusals).toBeGreaterThan(20);
   warn.mockRestore();
 });

@@ -7,7 +7,7 @@ import { localDateOf } from '@/src/utils/local-day';
 import { CHUNK_BYTES, startArchive, type ArchiveWriter } from './archive';
 import { replaceDeviceSettings, writeLastBackup } from './device-settings';
 import { KEY_COST, type KeyCost } from './header';
-import { readPragma, withScratch, withSmallCache, type BackupHost } from './host';
+import { readPragma, tidyUp, withScratch, withSmallCache, type BackupHost } from './host';
 import { readPhotoPaths } from './photo-sweep';
 
 export interface BackupOptions {
@@ -85,6 +85,6 @@ export async function createBackup(
     throw error;
   }
   // The backup is safe even where a full disk keeps its date from being stored.
-  await host.db.write((tx) => writeLastBackup(tx, at)).catch(console.warn);
+  await tidyUp(() => host.db.write((tx) => writeLastBackup(tx, at)));
   return { missingPhotos };
 }

@@ -10,6 +10,15 @@ export interface BackupHost extends Core {
   copyDatabase: CopyDatabase;
 }
 
+/** For steps after a commit, which must not make it look like a failure. */
+export async function tidyUp(work: () => Promise<unknown>): Promise<void> {
+  try {
+    await work();
+  } catch (error) {
+    console.warn(error);
+  }
+}
+
 /** Lends a database apart from the user's, empty unless `fill` writes a file into it. One at a time. */
 export async function withScratch<T>(
   host: BackupHost,
@@ -22,13 +31,10 @@ export async function withScratch<T>(
     await fill?.(scratch);
     return await work((connection = await scratch.open()), scratch);
   } finally {
-    // The work may have been committed, so tidying must not turn it into a failure.
-    try {
+    await tidyUp(async () => {
       await connection?.close();
       scratch.discard();
-    } catch (error) {
-      console.warn(error);
-    }
+    });
   }
 }
 
@@ -42,6 +48,6 @@ export async function withSmallCache<T>(connection: SqlConnection, work: () => P
   try {
     return await work();
   } finally {
-    await connection.exec(`PRAGMA cache_size = ${usual}`).catch(console.warn);
+    await tidyUp(() => connection.exec(`PRAGMA cache_size = ${usual}`));
   }
 }

@@ -4,6 +4,7 @@ import type { FileStore } from '@/src/types/files';
 import { unique } from '@/src/utils/collections';
 import type { Core } from '../../core';
 import { PHOTO_FOLDER } from '../../training/photos';
+import { tidyUp } from './host';
 
 type SweepHost = Core & { files: FileStore };
 
@@ -14,16 +15,14 @@ export const readPhotoPaths = async (tx: Tx): Promise<string[]> =>
   unique((await tx.select({ path: sessionPhotos.filePath }).from(sessionPhotos)).map(({ path }) => path));
 
 /** Removes the photos that no row refers to. It never fails: what is left is tried again at the next start. */
-export async function sweepPhotos({ db, files }: SweepHost): Promise<void> {
-  try {
+export function sweepPhotos({ db, files }: SweepHost): Promise<void> {
+  return tidyUp(async () => {
     if (!(await files.read(SWEEP_DUE))) return;
     const stored = await files.list(PHOTO_FOLDER);
     const inUse = new Set(await db.read(readPhotoPaths));
     for (const path of stored) if (!inUse.has(path)) await files.remove(path);
     await files.remove(SWEEP_DUE);
-  } catch (error) {
-    console.warn(error);
-  }
+  });
 }
 
 /** However `work` ends, even with the app's death, only the photos of the live database remain. */

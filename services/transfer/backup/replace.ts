@@ -2,7 +2,7 @@ import { createDatabase } from '@/src/db/client';
 import { migrate } from '@/src/db/migrate';
 import type { SqlConnection } from '@/src/types/sql';
 import { installExerciseCatalog } from '../../training/exercise-catalog';
-import { readPragma, withScratch, withSmallCache, type BackupHost } from './host';
+import { readPragma, tidyUp, withScratch, withSmallCache, type BackupHost } from './host';
 import { withPhotoSweep } from './photo-sweep';
 
 /** The one step that changes the user's data. SQLite commits all of it or none. */
@@ -14,7 +14,7 @@ export async function overwrite(host: BackupHost, live: SqlConnection, staged: S
   }
   await withSmallCache(live, () => withSmallCache(staged, () => host.copyDatabase(staged, live)));
   // The replaced pages stay readable until the log has been written back.
-  await live.exec('PRAGMA wal_checkpoint(TRUNCATE)').catch(console.warn);
+  await tidyUp(() => live.exec('PRAGMA wal_checkpoint(TRUNCATE)'));
 }
 
 /** Leaves what a fresh install has. */
