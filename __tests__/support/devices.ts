@@ -11,3 +11,8 @@ jest.mock('@/services/device/cryptography', () => ({
   cryptography: jest.requireActual('@/scripts/support/node-cryptography').nodeCryptography,
 }));
 jest.mock('@notifee/react-native', () => jest.requireActual('@notifee/react-native/jest-mock'));
+// Expo Router's test helpers put this mock in Reanimated's place, and it lacks one hook.
+jest.mock('react-native-reanimated/mock', () => ({
+  ...jest.requireActual('react-native-reanimated/mock'),
+  useReducedMotion: () => false,
+}));
