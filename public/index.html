@@ -23,6 +23,10 @@
         max-width: 520px;
         margin: 0 auto;
       }
+      /* Tailwind's reset would make these too faint. */
+      ::placeholder {
+        color: rgb(var(--muted)) !important;
+      }
       /* The animations of components/ui/Motion.web.tsx. */
       @media (prefers-reduced-motion: no-preference) {
         .web-spring {
