@@ -7,6 +7,7 @@ import { Icon } from '@/components/ui/Icon';
 import { IconBadge } from '@/components/ui/IconButton';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
+import { targetText } from '@/hooks/training/target-text';
 import { startWorkout } from '@/hooks/training/use-start-workout';
 import { useTrainingText } from '@/hooks/training/use-training-text';
 import { useFormat } from '@/hooks/ui/use-format';
@@ -14,7 +15,6 @@ import { useToday } from '@/hooks/ui/use-now';
 import type { LocalDate } from '@/src/types/core';
 import type { Exercise, Routine, RoutineItem } from '@/src/types/training';
 import { sumBy } from '@/src/utils/collections';
-import { formatTargetReps } from '@/src/utils/training/rep-range';
 import { RoutineMenu } from '../routines/RoutineMenu';
 
 interface RoutineCardProps {
@@ -32,15 +32,13 @@ function Preview({ items, names }: { items: RoutineItem[]; names: string[] }): R
   return (
     <>
       <View className="gap-1">
-        {items.slice(0, PREVIEWED).map(({ targetSets, targetReps }, index) => (
+        {items.slice(0, PREVIEWED).map((item, index) => (
           <View key={index} className="flex-row gap-3">
             <Text variant="small" numberOfLines={1} className="flex-1">
               {names[index]}
             </Text>
             <Text variant="smallStrong" tone="muted" tabular numberOfLines={1} className="max-w-[40%]">
-              {targetReps
-                ? `${targetSets} × ${formatTargetReps(targetReps)}`
-                : t('workout.setCount', { count: targetSets })}
+              {targetText(t, item)}
             </Text>
           </View>
         ))}

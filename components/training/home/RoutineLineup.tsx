@@ -13,6 +13,7 @@ import type { Programme } from '@/src/types/routines';
 import type { Routine } from '@/src/types/training';
 import { lineupOf } from '@/src/utils/training/plan-order';
 import { StarterPlans } from '../routines/StarterPlans';
+import { BringIn } from './BringIn';
 import { RoutineCard } from './RoutineCard';
 
 const startEmpty = (): Promise<void> => startWorkout({});
@@ -25,6 +26,7 @@ function FirstSteps({ untrained }: { untrained: boolean }): ReactElement {
       {untrained && <EmptyState icon={Dumbbell} title={t('routines.home.empty')} />}
       <Button title={t('routines.home.startEmpty')} onPress={startEmpty} />
       <Button title={t('routines.home.create')} variant="tinted" onPress={createRoutine} />
+      <BringIn />
       <StarterPlans />
     </>
   );
@@ -56,6 +58,7 @@ export function RoutineLineup({ programme }: { programme: Programme }): ReactEle
       />
       {others.map(card)}
       <Button title={t('routines.home.startEmpty')} variant="tinted" onPress={startEmpty} />
+      <BringIn />
       {untrained && (
         <Text variant="small" tone="muted" className="text-center">
           {t('routines.home.empty')}

@@ -1,4 +1,5 @@
 import Pencil from 'lucide-react-native/icons/pencil';
+import Share from 'lucide-react-native/icons/share-2';
 import Trash from 'lucide-react-native/icons/trash';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -9,6 +10,7 @@ import { Divider, SwitchRow } from '@/components/ui/ListRow';
 import { MenuButton } from '@/components/ui/Menu';
 import { Text } from '@/components/ui/Text';
 import { deletePlan, savePlan } from '@/hooks/training/use-programme';
+import { openShare } from '@/hooks/transfer/open-share';
 import { showUndo } from '@/hooks/ui/use-toast';
 import type { Plan, Programme } from '@/src/types/routines';
 import { byId } from '@/src/utils/collections';
@@ -34,6 +36,11 @@ export function PlanCard({ plan, programme }: { plan: Plan; programme: Programme
           title={plan.name}
           items={[
             { title: t('common.edit'), icon: Pencil, onPress: () => setEditing(true) },
+            plan.routineIds.length > 0 && {
+              title: t('sharing.share'),
+              icon: Share,
+              onPress: () => openShare('plan', plan.id),
+            },
             { title: t('common.delete'), icon: Trash, destructive: true, onPress: remove },
           ]}
         />

@@ -1,9 +1,11 @@
 import Plus from 'lucide-react-native/icons/plus';
+import Share from 'lucide-react-native/icons/share-2';
 import { useEffect, useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/ui/Button';
 import { FieldError } from '@/components/ui/Field';
 import { FormField } from '@/components/ui/FormField';
+import { IconButton } from '@/components/ui/IconButton';
 import { QueryView } from '@/components/ui/QueryView';
 import { Screen } from '@/components/ui/Screen';
 import { SectionLabel } from '@/components/ui/SectionLabel';
@@ -11,6 +13,7 @@ import { Text } from '@/components/ui/Text';
 import { useExerciseLibrary } from '@/hooks/training/use-exercises';
 import { saveRoutine } from '@/hooks/training/use-programme';
 import { newItem, useRoutineForm } from '@/hooks/training/use-routine-form';
+import { openShare } from '@/hooks/transfer/open-share';
 import { goBack } from '@/hooks/ui/go-back';
 import { hideToast } from '@/hooks/ui/use-toast';
 import { useUnsavedGuard } from '@/hooks/ui/use-unsaved-guard';
@@ -42,10 +45,26 @@ export function RoutineEditor({ routine }: { routine?: Routine }): ReactElement 
     releaseGuard();
     goBack();
   });
+  const share = (id: string): Promise<void> =>
+    form.handleSubmit(async (draft) => {
+      if (formState.isDirty && !(await saveRoutine(draft, id)).ok) return;
+      form.reset(form.getValues());
+      openShare('routine', id);
+    })();
 
   return (
     <Screen
       title={t(routine ? 'routines.editor.title' : 'routines.new')}
+      actions={
+        routine && (
+          <IconButton
+            icon={Share}
+            tone="onHeader"
+            label={t(formState.isDirty ? 'sharing.saveAndShare' : 'sharing.share')}
+            onPress={() => share(routine.id)}
+          />
+        )
+      }
       footer={<Button title={t('common.save')} onPress={save} />}
     >
       <FormField control={control} name="name" label={t('common.name')} />
