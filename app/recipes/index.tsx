@@ -1,4 +1,5 @@
 import { router } from 'expo-router';
+import Link from 'lucide-react-native/icons/link';
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -6,8 +7,10 @@ import { RecipeList } from '@/components/nutrition/recipes/RecipeList';
 import { Button } from '@/components/ui/Button';
 import { QueryView } from '@/components/ui/QueryView';
 import { Screen } from '@/components/ui/Screen';
+import { TextButton } from '@/components/ui/TextButton';
 import { useDiaryRoute } from '@/hooks/nutrition/diary/use-diary-route';
 import { useRecipes } from '@/hooks/nutrition/diary/use-recipes';
+import { openReceive } from '@/hooks/transfer/open-share';
 
 export default function RecipesScreen(): ReactElement {
   const { t } = useTranslation();
@@ -17,7 +20,14 @@ export default function RecipesScreen(): ReactElement {
       title={t('diary.recipes.title')}
       scroll={false}
       footer={
-        <Button title={t('diary.recipes.new')} icon={Plus} onPress={() => router.navigate('/recipes/edit')} />
+        <>
+          <Button
+            title={t('diary.recipes.new')}
+            icon={Plus}
+            onPress={() => router.navigate('/recipes/edit')}
+          />
+          <TextButton title={t('sharing.receive.recipe')} icon={Link} onPress={openReceive} />
+        </>
       }
     >
       <QueryView query={useRecipes()}>

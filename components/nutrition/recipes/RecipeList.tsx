@@ -3,6 +3,7 @@ import { router } from 'expo-router';
 import CookingPot from 'lucide-react-native/icons/cooking-pot';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Plus from 'lucide-react-native/icons/plus';
+import Share from 'lucide-react-native/icons/share-2';
 import Trash from 'lucide-react-native/icons/trash';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -16,6 +17,7 @@ import { MenuButton } from '@/components/ui/Menu';
 import { takeBackEntries } from '@/hooks/nutrition/diary/use-diary';
 import { useDiaryText } from '@/hooks/nutrition/diary/use-diary-text';
 import { deleteRecipe } from '@/hooks/nutrition/diary/use-recipes';
+import { openShare } from '@/hooks/transfer/open-share';
 import { useFormat } from '@/hooks/ui/use-format';
 import { showUndo } from '@/hooks/ui/use-toast';
 import type { FoodEntry, MealSlot, Offer, Recipe } from '@/src/types/diary';
@@ -47,6 +49,7 @@ function RecipeCard({ recipe, onLog }: { recipe: Recipe; onLog: (offer: Offer) =
         title={recipe.name}
         items={[
           { title: t('common.edit'), icon: Pencil, onPress: edit },
+          { title: t('sharing.share'), icon: Share, onPress: () => openShare('recipe', recipe.id) },
           { title: t('common.delete'), icon: Trash, destructive: true, onPress: () => deleteRecipe(recipe) },
         ]}
       />
