@@ -4,6 +4,7 @@ import { savePlan } from '@/services/training/plans';
 import { saveRoutine } from '@/services/training/routines';
 import { aRoutineDraft, aRoutineItem } from '../support/routines';
 import { saveStew } from '../support/diary';
+import { SLED } from '../support/share';
 import { BENCH } from '../support/training';
 import { button, expect, expectStored, field, openApp, openAppWith, test, text } from './support/app';
 
@@ -17,14 +18,7 @@ const itemsOf = (routine: string) => [
 ];
 
 async function fill(core) {
-  const sled = await saveCustomExercise(core, {
-    name: 'Sled Drag',
-    primaryMuscles: ['quads'],
-    secondaryMuscles: [],
-    equipment: 'other',
-    tracking: 'distance',
-    liftsWholeBody: false,
-  });
+  const sled = await saveCustomExercise(core, SLED);
   const items = [
     aRoutineItem(BENCH, { targetSets: 3, targetReps: '8-12', restSec: 150, note: 'Pause on the chest' }),
     aRoutineItem(sled, { targetSets: 4, targetReps: '20 m' }),

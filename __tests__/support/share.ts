@@ -1,7 +1,17 @@
 import fc from 'fast-check';
 import { MUSCLE_GROUPS } from '@/constants/muscles';
+import type { ExerciseFacts } from '@/src/types/exercise-catalog';
 import { MICRO_KEYS } from '@/src/types/nutrition';
 import { EQUIPMENT_KINDS, TRACKING_KINDS } from '@/src/types/training';
+
+export const SLED: ExerciseFacts = {
+  name: 'Sled Drag',
+  primaryMuscles: ['quads', 'glutes'],
+  secondaryMuscles: [],
+  equipment: 'other',
+  tracking: 'distance',
+  liftsWholeBody: false,
+};
 
 const awkward = fc.constantFrom(
   '{"a": 1}',

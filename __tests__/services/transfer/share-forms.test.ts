@@ -2,16 +2,9 @@ import fc from 'fast-check';
 import { readShare, readShareFile, writeShare } from '@/services/transfer/share/forms';
 import { UserError } from '@/src/utils/messages';
 import { MAX_SHARE_BYTES, packLink } from '@/src/utils/transfer/share/link';
+import { SLED } from '../../support/share';
 
-const exercise = {
-  catalogId: null,
-  name: 'Sled Drag',
-  primaryMuscles: ['quads'],
-  secondaryMuscles: [],
-  equipment: 'other',
-  tracking: 'distance',
-  liftsWholeBody: false,
-};
+const exercise = { ...SLED, catalogId: null };
 const item = { exercise, targetSets: 3, targetReps: '20 m', restSec: 90, supersetGroup: null, note: null };
 const legs = { kind: 'routine', name: 'Legs', note: null, items: [item] };
 const link = writeShare(legs, 'link', '');
@@ -66,7 +59,7 @@ test.each([
   [
     'a value out of range',
     json.replace('"targetSets": 3', '"targetSets": 0'),
-    { key: 'imports.json.invalid', values: { line: 18, field: 'items[0].targetSets' } },
+    { key: 'imports.json.invalid', values: { line: 19, field: 'items[0].targetSets' } },
   ],
   ['21 levels', packLink('['.repeat(21) + ']'.repeat(21)), { key: 'imports.json.tooDeep' }],
   ['a text over 2 MB', 'x'.repeat(MAX_SHARE_BYTES) + link, { key: 'sharing.errors.tooLarge' }],

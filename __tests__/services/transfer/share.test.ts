@@ -13,19 +13,11 @@ import { tidySupersets } from '@/src/utils/training/supersets';
 import { breakWrites, testCore } from '../../support/core';
 import { aFood, saveStew } from '../../support/diary';
 import { aRoutineDraft, aRoutineItem } from '../../support/routines';
-import { anyExerciseFacts, anyRecipe, anyRoutine } from '../../support/share';
+import { anyExerciseFacts, anyRecipe, anyRoutine, SLED } from '../../support/share';
 import { BENCH } from '../../support/training';
 
 const RUNS = { seed: 6, numRuns: 15 };
 const anyForm = fc.constantFrom(...SHARE_FORMS);
-const SLED = {
-  name: 'Sled Drag',
-  primaryMuscles: ['quads', 'glutes'],
-  secondaryMuscles: [],
-  equipment: 'other',
-  tracking: 'distance',
-  liftsWholeBody: false,
-};
 
 const contentIn = async (core, kind, id, locale = 'en') =>
   contentOf(await core.db.read((tx) => readParcel(tx, kind, id)), locale);
