@@ -1,14 +1,11 @@
+import { TurboModuleRegistry } from 'react-native';
 import type { LanguageModel } from '@/src/types/capture';
 
-// The import throws without the native module.
 const load = async () => (await import('@react-native-ai/apple')).AppleFoundationModels;
 
 export const languageModel: LanguageModel = {
-  isAvailable: () =>
-    load().then(
-      (model) => model.isAvailable(),
-      () => false,
-    ),
+  // The import throws in a build without the native module.
+  isAvailable: async () => Boolean(TurboModuleRegistry.get('NativeAppleLLM')) && (await load()).isAvailable(),
   async generate(instructions, prompt, schema) {
     const model = await load();
     const parts = await model.generateText(

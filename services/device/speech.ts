@@ -1,5 +1,6 @@
+import { requireOptionalNativeModule } from 'expo';
 import { getLocales } from 'expo-localization';
-import type { ExpoSpeechRecognitionErrorCode } from 'expo-speech-recognition';
+import type { ExpoSpeechRecognitionErrorCode, ExpoSpeechRecognitionModule } from 'expo-speech-recognition';
 import { Platform } from 'react-native';
 import type { Speech, SpeechEnding } from '@/src/types/capture';
 
@@ -17,9 +18,9 @@ const ENDINGS: Partial<Record<ExpoSpeechRecognitionErrorCode, SpeechEnding>> = {
 export const speech: Speech = {
   async listen(onTranscript, signal) {
     if (Platform.OS === 'android' && Platform.Version < FIRST_PRIVATE_ANDROID) return 'unavailable';
-    // The import throws without the native module.
-    const recogniser = (await import('expo-speech-recognition').catch(() => null))
-      ?.ExpoSpeechRecognitionModule;
+    // The package's own import throws in a build without it.
+    const recogniser =
+      requireOptionalNativeModule<typeof ExpoSpeechRecognitionModule>('ExpoSpeechRecognition');
     if (!recogniser?.supportsOnDeviceRecognition()) return 'unavailable';
     if (!(await recogniser.requestMicrophonePermissionsAsync()).granted) return 'denied';
     if (signal.aborted) return 'done';

@@ -30,6 +30,7 @@ export function DescribeSheet({ text, onChange, onSubmit, onClose }: DescribeShe
   return (
     <Sheet
       title={t('capture.describe.title')}
+      dirty={text.trim() !== ''}
       onClose={onClose}
       footer={
         <Button title={t('capture.describe.analyze')} disabled={!text.trim() || tooLong} onPress={submit} />

@@ -27,6 +27,10 @@ export function MealCapture({ slot }: { slot: MealSlot }): ReactElement {
   const camera = useRef<PlateCamera>(null);
   const [description, setDescription] = useState('');
   const [describing, setDescribing] = useState(false);
+  const discardDescription = (): void => {
+    setDescription('');
+    setDescribing(false);
+  };
   if (suggestions) return <MealReview slot={slot} suggestions={suggestions} onRetake={reset} />;
   if (analyzing)
     return (
@@ -78,7 +82,7 @@ export function MealCapture({ slot }: { slot: MealSlot }): ReactElement {
         <DescribeSheet
           text={description}
           onChange={setDescription}
-          onClose={() => setDescribing(false)}
+          onClose={discardDescription}
           onSubmit={async () => setDescribing(!(await describe(description.trim())))}
         />
       )}

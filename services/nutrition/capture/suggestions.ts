@@ -11,6 +11,8 @@ const HITS_PER_NAME = 5;
 const PRODUCTS_PER_ITEM = 5;
 /** Of two foods that fit alike, the local one comes first. */
 const LOCAL_BOOST = 0.5;
+/** The preselected food and its first alternative stay where the user has seen them. */
+const SETTLED_PLACES = 2;
 
 const distinct = (foods: Food[]): Food[] =>
   foods.filter((food, at) => foods.findIndex(({ id }) => id === food.id) === at);
@@ -48,5 +50,5 @@ export async function rankWithProducts(
     textsOf: (food) => [food.name, food.nameDe ?? '', food.brand ?? ''],
     boostOf: (food) => (candidates.includes(food) ? LOCAL_BOOST / (1 + candidates.indexOf(food)) : 0),
   });
-  return distinct([...matcher.search(name), ...candidates]);
+  return distinct([...candidates.slice(0, SETTLED_PLACES), ...matcher.search(name), ...candidates]);
 }
