@@ -57,11 +57,11 @@ export function Screen({ children, scroll = true, footer, ...header }: ScreenPro
       <KeyboardAvoidingView behavior="padding" style={{ flex: 1 }}>
         <Header {...header} />
         {scroll ? (
-          <ScrollView keyboardShouldPersistTaps="handled" tabIndex={0}>
+          <ScrollView keyboardShouldPersistTaps="handled" tabIndex={0} className="web:[contain:strict]">
             <View className="gap-3 p-4">{children}</View>
           </ScrollView>
         ) : (
-          <View className="flex-1">{children}</View>
+          <View className="flex-1 web:[contain:strict]">{children}</View>
         )}
         <View
           className={footer ? 'rounded-t-3xl border-t border-border bg-card' : ''}

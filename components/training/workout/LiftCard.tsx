@@ -71,7 +71,7 @@ export const LiftCard = memo(function LiftCard({
   ]?.note;
   const notes = [exercise.note, routineNote, lift.note].filter(Boolean).join('\n');
   return (
-    <Card flush className={place.linkedToNext ? '-mb-2' : ''}>
+    <Card flush className={`web:[contain:content] ${place.linkedToNext ? '-mb-2' : ''}`}>
       {place.supersetLabel !== null && (
         <View className="absolute inset-y-0 left-0 w-[4px] bg-secondary-text" />
       )}
