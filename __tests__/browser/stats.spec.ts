@@ -33,7 +33,7 @@ test('recovery: a chest workout colours the chest, which recovers as time passes
   await page.goto('/stats');
 
   await expect(muscle('chest')).toHaveAttribute('fill', accent);
-  await expect(muscle('quadriceps')).toHaveAttribute('fill', success);
+  await expect(muscle('quads')).toHaveAttribute('fill', success);
   await muscle('chest').click();
   const sheet = page.getByRole('dialog');
   await expect(sheet).toContainText('79% Recovering');

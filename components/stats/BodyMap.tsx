@@ -1,7 +1,7 @@
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import Body, { type Slug } from 'react-native-body-highlighter';
+import Svg, { Path } from 'react-native-svg';
 import { Text } from '@/components/ui/Text';
 import type { Hue } from '@/constants/colors';
 import type { MuscleGroup } from '@/constants/muscles';
@@ -9,26 +9,7 @@ import { useSettings } from '@/hooks/settings/use-settings';
 import { usePalette } from '@/hooks/ui/use-palette';
 import type { MuscleRecovery } from '@/src/types/stats';
 import { BAND_FLOORS, bandOf, READINESS_BANDS, type ReadinessBand } from '@/src/utils/stats/recovery';
-
-const SHAPES: Record<MuscleGroup, Slug[]> = {
-  chest: ['chest'],
-  back: ['upper-back', 'trapezius'],
-  lower_back: ['lower-back'],
-  shoulders: ['deltoids'],
-  biceps: ['biceps'],
-  triceps: ['triceps'],
-  forearms: ['forearm'],
-  abs: ['abs', 'obliques'],
-  glutes: ['gluteal'],
-  quads: ['quadriceps'],
-  hamstrings: ['hamstring'],
-  adductors: ['adductors'],
-  calves: ['calves', 'tibialis'],
-  neck: ['neck'],
-};
-
-/** The library paints these in fixed colours unless it is given one. */
-const OTHER_SHAPES: Slug[] = ['head', 'hair', 'hands', 'knees', 'ankles', 'feet'];
+import { figuresOf } from './body-figures';
 
 export const BAND_HUES: Record<ReadinessBand, Hue> = {
   ready: 'success',
@@ -56,37 +37,37 @@ function Legend(): ReactElement {
 
 interface BodyMapProps {
   muscles: readonly MuscleRecovery[];
-  /** Each figure is 200 by 400 at 1. */
-  scale: number;
+  /** The two figures together are as wide as they are high. */
+  height: number;
   onPress: (group: MuscleGroup) => void;
 }
 
 /** Front and back. Screen readers get the same from the text and list beside it. */
-export const BodyMap = memo(function BodyMap({ muscles, scale, onPress }: BodyMapProps): ReactElement {
+export const BodyMap = memo(function BodyMap({ muscles, height, onPress }: BodyMapProps): ReactElement {
   const palette = usePalette();
   const { sex } = useSettings();
-  const shapes = [
-    ...muscles.flatMap(({ group, readiness }) =>
-      SHAPES[group].map((slug) => ({ slug, group, color: palette[BAND_HUES[bandOf(readiness)]] })),
-    ),
-    ...OTHER_SHAPES.map((slug) => ({ slug, group: null, color: palette.border })),
-  ];
+  const colors = new Map(
+    muscles.map(({ group, readiness }) => [group, palette[BAND_HUES[bandOf(readiness)]]]),
+  );
   return (
     <View aria-hidden className="gap-2">
       <View className="flex-row justify-evenly">
-        {(['front', 'back'] as const).map((side) => (
-          <Body
-            key={side}
-            side={side}
-            gender={sex ?? 'male'}
-            data={shapes}
-            scale={scale}
-            border={palette.border}
-            onBodyPartPress={({ slug }) => {
-              const group = shapes.find((shape) => shape.slug === slug)?.group;
-              if (group) onPress(group);
-            }}
-          />
+        {figuresOf(sex ?? 'male').map(({ viewBox, shapes }) => (
+          <Svg key={viewBox} viewBox={viewBox} width={height / 2} height={height}>
+            {shapes.map(({ group, outline }) =>
+              group ? (
+                <Path
+                  key={group}
+                  id={group}
+                  d={outline}
+                  fill={colors.get(group)}
+                  onPress={() => onPress(group)}
+                />
+              ) : (
+                <Path key="rest" d={outline} fill={palette.border} />
+              ),
+            )}
+          </Svg>
         ))}
       </View>
       <Legend />

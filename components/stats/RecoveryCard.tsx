@@ -31,7 +31,7 @@ function RecoverySummary({ recovery }: { recovery: Recovery }): ReactElement {
       figures={<Text variant="small">{summary}</Text>}
     >
       <View className="gap-2 px-4 pb-4">
-        <BodyMap muscles={recovery.muscles} scale={0.6} onPress={openMuscle} />
+        <BodyMap muscles={recovery.muscles} height={260} onPress={openMuscle} />
         <Text variant="caption" tone="muted" className="text-center">
           {t('stats.recovery.guidance')}
         </Text>

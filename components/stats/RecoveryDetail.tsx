@@ -13,8 +13,8 @@ import { hasRecentTraining } from '@/src/utils/stats/recovery';
 import { BodyMap } from './BodyMap';
 import { ShortNightNotice, useMuscleSheet } from './MuscleSheet';
 
-/** Two figures at full size, with the gutters beside them. */
-const FULL_WIDTH = 480;
+const MAX_MAP_HEIGHT = 400;
+const GUTTERS = 60;
 
 export function RecoveryDetail({ recovery }: { recovery: Recovery }): ReactElement {
   const { t } = useTranslation();
@@ -25,7 +25,11 @@ export function RecoveryDetail({ recovery }: { recovery: Recovery }): ReactEleme
   return (
     <>
       <Card>
-        <BodyMap muscles={recovery.muscles} scale={Math.min(1, width / FULL_WIDTH)} onPress={openMuscle} />
+        <BodyMap
+          muscles={recovery.muscles}
+          height={Math.min(MAX_MAP_HEIGHT, width - GUTTERS)}
+          onPress={openMuscle}
+        />
       </Card>
       <Notice text={t('stats.recovery.guidance')} />
       <ShortNightNotice sleepMin={recovery.sleepMin} />
