@@ -17,6 +17,9 @@ export const BAND_HUES: Record<ReadinessBand, Hue> = {
   tired: 'primary',
 };
 
+/** In the drawing's units. An unseen outline lets a tap between two halves of a muscle count. */
+const TAP_MARGIN = 20;
+
 function Legend(): ReactElement {
   const { t } = useTranslation();
   const palette = usePalette();
@@ -61,6 +64,8 @@ export const BodyMap = memo(function BodyMap({ muscles, height, onPress }: BodyM
                   id={group}
                   d={outline}
                   fill={colors.get(group)}
+                  stroke="transparent"
+                  strokeWidth={TAP_MARGIN}
                   onPress={() => onPress(group)}
                 />
               ) : (
