@@ -1,3 +1,6 @@
+import Braces from 'lucide-react-native/icons/braces';
+import Copy from 'lucide-react-native/icons/copy';
+import FileText from 'lucide-react-native/icons/file-text';
 import ListPlus from 'lucide-react-native/icons/list-plus';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Play from 'lucide-react-native/icons/play';
@@ -9,6 +12,7 @@ import { MenuButton } from '@/components/ui/Menu';
 import { openWorkout, resumeWorkout } from '@/hooks/training/use-start-workout';
 import { useTrainingText } from '@/hooks/training/use-training-text';
 import { deleteFinishedWorkout } from '@/hooks/training/use-workout-detail';
+import { useWorkoutExport } from '@/hooks/transfer/use-export';
 import { goBack } from '@/hooks/ui/go-back';
 import { askToConfirm } from '@/hooks/ui/use-dialog';
 import { useClockValue } from '@/hooks/ui/use-now';
@@ -25,6 +29,7 @@ const resumableSince = (now: Instant): Instant => now - DAY_MS;
 export function WorkoutActions({ workout }: { workout: Workout }): ReactElement {
   const { t } = useTranslation();
   const text = useTrainingText();
+  const { send, copyText } = useWorkoutExport({ id: workout.id });
   const [naming, setNaming] = useState(false);
   const canResume = workout.startedAt > useClockValue(resumableSince, MINUTE_MS);
   const remove = async (): Promise<void> => {
@@ -60,6 +65,9 @@ export function WorkoutActions({ workout }: { workout: Workout }): ReactElement 
             icon: Play,
             onPress: () => resumeWorkout(workout.id),
           },
+          { title: t('imports.export.copy'), icon: Copy, onPress: copyText },
+          { title: t('imports.export.txt'), icon: FileText, onPress: () => send('txt') },
+          { title: t('imports.export.json'), icon: Braces, onPress: () => send('json') },
           { title: t('history.detail.delete'), icon: Trash, destructive: true, onPress: remove },
         ]}
       />
