@@ -135,6 +135,23 @@ CREATE TABLE `foods` (
 --> statement-breakpoint
 CREATE INDEX `foods_by_barcode` ON `foods` (`barcode`);--> statement-breakpoint
 CREATE INDEX `foods_by_source` ON `foods` (`source`);--> statement-breakpoint
+CREATE TABLE `imported_names` (
+	`key` text PRIMARY KEY NOT NULL,
+	`exercise_id` text NOT NULL,
+	FOREIGN KEY (`exercise_id`) REFERENCES `exercises`(`id`) ON UPDATE no action ON DELETE cascade
+);
+--> statement-breakpoint
+CREATE TABLE `imports` (
+	`id` text PRIMARY KEY NOT NULL,
+	`file_name` text NOT NULL,
+	`imported_at` integer NOT NULL,
+	`sets` integer NOT NULL,
+	`workout_ids` text NOT NULL,
+	`exercise_ids` text NOT NULL,
+	`weigh_in_ids` text NOT NULL,
+	`measurement_ids` text NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE `drink_settings` (
 	`kind` text NOT NULL,
 	`from_date` text NOT NULL,
