@@ -24,6 +24,8 @@ export function BodyOverview(): ReactElement {
             <BodyLink to="/body/maintenance" />
             <BodyLink to="/body/check-in" />
             <BodyLink to="/body/goals" />
+            <BodyLink to="/body/measurements" />
+            <BodyLink to="/body/vitals" />
           </RowGroup>
         </>
       )}

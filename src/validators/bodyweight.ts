@@ -10,7 +10,7 @@ const RATE_LIMITS_KG = { min: 0.02, max: 1.5 };
 /** A date field passes through years such as 0002 while one is typed. */
 const EARLIEST_DATE = '1970-01-01';
 
-const pastDate = (today: LocalDate): z.ZodType<LocalDate, string> =>
+export const pastDate = (today: LocalDate): z.ZodType<LocalDate, string> =>
   localDateField
     .refine((date) => date >= EARLIEST_DATE, 'validation.date')
     .refine((date) => date <= today, 'bodyweight.futureDate');
