@@ -1,10 +1,14 @@
 import Apple from 'lucide-react-native/icons/apple';
 import Archive from 'lucide-react-native/icons/archive';
 import Download from 'lucide-react-native/icons/download';
+import FileInput from 'lucide-react-native/icons/file-input';
+import FileOutput from 'lucide-react-native/icons/file-output';
 import Info from 'lucide-react-native/icons/info';
+import Link from 'lucide-react-native/icons/link';
 import Pill from 'lucide-react-native/icons/pill';
 import Scale from 'lucide-react-native/icons/scale';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
+import Sparkles from 'lucide-react-native/icons/sparkles';
 import Target from 'lucide-react-native/icons/target';
 import User from 'lucide-react-native/icons/user';
 import type { ReactElement } from 'react';
@@ -45,6 +49,9 @@ export default function SettingsTab(): ReactElement {
             title: t('backup.title'),
             subtitle: lastBackup && `${t('backup.last')}: ${lastBackup}`,
           },
+          { to: '/transfer/import', icon: FileInput, title: t('imports.title') },
+          { to: '/transfer/export', icon: FileOutput, title: t('imports.export.title') },
+          { to: '/transfer/receive', icon: Link, title: t('sharing.receive.title') },
           { to: '/settings/catalogs', icon: Download, title: t('catalogs.title') },
         ]}
       />
@@ -52,6 +59,7 @@ export default function SettingsTab(): ReactElement {
       <UsageSettings />
       <SettingsLinks
         links={[
+          { to: '/settings/ai', icon: Sparkles, title: t('capture.settings.title') },
           { to: '/settings/privacy', icon: ShieldCheck, title: t('privacy.title') },
           { to: '/settings/about', icon: Info, title: t('privacy.about.title') },
         ]}

@@ -6,6 +6,7 @@ import { useQuery } from '@tanstack/react-query';
 import { useFonts } from 'expo-font';
 import { getLocales } from 'expo-localization';
 import { useEffect } from 'react';
+import { keychain } from '@/services/device/keychain';
 import { startRuntime } from '@/services/runtime';
 import { i18n, resolveLocale } from '@/src/i18n/i18n';
 import { UserError } from '@/src/utils/messages';
@@ -27,7 +28,10 @@ async function start(): Promise<true> {
   // A failure is explained before the stored language can be read.
   await speak('system');
   await startRuntime();
-  await speak((await preloadSettings()).language);
+  const { language, disclaimerAccepted } = await preloadSettings();
+  // On iOS an AI key outlives the app that saved it.
+  if (!disclaimerAccepted) void keychain.clear().catch(console.warn);
+  await speak(language);
   return true;
 }
 

@@ -1,5 +1,6 @@
 import { defineAction } from '@/hooks/data/action';
 import { keychain } from '@/services/device/keychain';
+import { outbox } from '@/services/device/outbox';
 import { deleteAllData as emptyDatabase } from '@/services/transfer/backup/replace';
 import { startAfresh } from './start-afresh';
 
@@ -8,6 +9,7 @@ export const deleteAllData = defineAction([], async (runtime, leave: () => void)
   await emptyDatabase(runtime);
   // A key that stays is never used, and is deleted when it is next looked for.
   await keychain.clear().catch(console.warn);
+  outbox.clear();
   leave();
   await startAfresh();
 });

@@ -13,4 +13,6 @@ export const outbox: Outbox = {
     setTimeout(() => URL.revokeObjectURL(link.href), DOWNLOAD_START_MS);
   },
   copy: copyText,
+  // A download leaves no copy behind.
+  clear: () => undefined,
 };

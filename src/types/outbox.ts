@@ -10,4 +10,6 @@ export interface Outbox {
   /** Opens the share sheet on a phone, and downloads in a browser. */
   sendFile(file: TextFile): Promise<void>;
   copy(text: string): Promise<void>;
+  /** Deletes the app's own copy of the last file sent. */
+  clear(): void;
 }

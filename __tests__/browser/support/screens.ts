@@ -1,34 +1,14 @@
-import { readdirSync } from 'node:fs';
 import type { Page } from '@playwright/test';
 import { buildHistory } from '@/scripts/bench/histories';
 import { installDatabase } from '@/scripts/support/browser-database';
-import { localDateOf } from '@/src/utils/local-day';
+import { addressesIn } from '../../support/routes';
 import { expect } from './app';
 
-/** Installs a year of history, and returns an address for every file in `app/`, so that no new screen is missed. */
+/** Installs a year of history, and returns an address for every screen. */
 export async function installYear(page: Page) {
   const { sqlite } = await buildHistory(1);
   await installDatabase(page, sqlite.serialize());
-  const first = (sql) => sqlite.prepare(sql).pluck().get();
-  const workout = first('select id from sessions order by started_at desc');
-  const routine = first('select id from routines');
-  const slot = `date=${localDateOf(Date.now())}&meal=lunch`;
-  const filled = {
-    '/body/phase/[from]': `/body/phase/${first('select from_date from weight_goals')}`,
-    '/exercises/[id]': '/exercises/bench-press-barbell',
-    '/food/add': `/food/add?${slot}`,
-    '/history/[id]': `/history/${workout}`,
-    '/routines/edit': `/routines/edit?id=${routine}`,
-    '/session/[id]': `/session/${workout}`,
-    '/session/summary': `/session/summary?id=${workout}`,
-    '/supplements/[id]': `/supplements/${first('select supplement_id from intake_entries where supplement_id is not null')}`,
-    '/transfer/share': `/transfer/share?kind=routine&id=${routine}`,
-  };
-  const addresses = (readdirSync('app', { recursive: true }) as string[])
-    .filter((file) => file.endsWith('.tsx') && !file.includes('_layout'))
-    .map((file) => `/${file.replace(/\(tabs\)\/|\/?index\.tsx|\.tsx/g, '')}`)
-    .map((route) => filled[route] ?? route)
-    .sort();
+  const addresses = addressesIn(sqlite);
   expect(addresses.filter((address) => address.includes('['))).toEqual([]);
   return addresses;
 }
