@@ -1,7 +1,8 @@
 import type { TFunction } from 'i18next';
 import { useMemo } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useSettings } from '@/hooks/settings/use-settings';
+import { useFormat } from '@/hooks/ui/use-format';
+import { i18n } from '@/src/i18n/i18n';
 import type { WeightUnit } from '@/src/types/core';
 import type { Exercise, RecordKind, SetType, SetValues, Workout, WorkoutSet } from '@/src/types/training';
 import { formatClock, formatterFor } from '@/src/utils/format';
@@ -97,7 +98,7 @@ function trainingText(t: TFunction, locale: string, units: WeightUnit): Training
 }
 
 export function useTrainingText(): TrainingText {
-  const { t, i18n } = useTranslation();
+  const { locale } = useFormat();
   const { units } = useSettings();
-  return useMemo(() => trainingText(t, i18n.language, units), [t, i18n.language, units]);
+  return useMemo(() => trainingText(i18n.t, locale, units), [locale, units]);
 }
