@@ -5,10 +5,10 @@ import { WORKOUT_JSON } from '@/src/utils/transfer/export/workout-json';
 import { detectColumns } from '@/src/utils/transfer/import/columns';
 import { readTable } from '@/src/utils/transfer/import/table';
 import { JSON_LIMITS, MEGABYTE, readJson } from '@/src/utils/transfer/read-json';
+import { SHARE_HEADER } from '@/src/validators/share';
 import { jsonEnvelopeSchema, workoutJsonSchema } from '@/src/validators/workout-json';
 
 const CSV_LIMIT_MEGABYTES = 25;
-const SHARED_CONTENT = ['routine', 'routines', 'plan', 'recipe'];
 
 function decode(bytes: Uint8Array): string {
   try {
@@ -21,7 +21,7 @@ function decode(bytes: Uint8Array): string {
 function openJson(fileName: string, text: string): ImportSource {
   const envelope = readJson(text, jsonEnvelopeSchema);
   if (envelope.format !== WORKOUT_JSON.format) {
-    if (SHARED_CONTENT.some((key) => key in envelope)) return { fileName, kind: 'shared' };
+    if (envelope.format === SHARE_HEADER.format) return { fileName, kind: 'shared' };
   } else if (Number(envelope.version) > WORKOUT_JSON.version) throw new UserError('imports.refusal.newer');
   const draft = readJson(text, workoutJsonSchema);
   if (draft.items.length === 0) throw new UserError('imports.refusal.empty');
