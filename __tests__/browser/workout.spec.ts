@@ -227,3 +227,10 @@ test('a past workout is added, filled from a routine and given its times', async
     { kg: 800 },
   ]);
 });
+
+test('a screen that crashes offers a way back', async ({ page }) => {
+  await startUpper(page, [BENCH], `update exercises set tracking = 'unheard of' where id = '${BENCH}'`);
+  await expect(text(page, 'Something went wrong')).toBeVisible();
+  await button(page, 'Back to Train').click();
+  await expect(button(page, 'Start empty')).toBeVisible();
+});

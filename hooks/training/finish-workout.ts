@@ -1,5 +1,6 @@
 import { router } from 'expo-router';
 import { defineAction } from '@/hooks/data/action';
+import { queryClient } from '@/hooks/data/query-client';
 import { goBack } from '@/hooks/ui/go-back';
 import { ask, askToConfirm } from '@/hooks/ui/use-dialog';
 import { currentTime } from '@/hooks/ui/use-now';
@@ -12,6 +13,7 @@ import { localDateOf, minuteOfDay } from '@/src/utils/local-day';
 import { setsOf } from '@/src/utils/training/volume';
 import { finished, isForgotten, lastActivityOf, tickAll } from '@/src/utils/training/workout-edits';
 import { syncRestAlert } from './rest-alert';
+import { summaryKey } from './use-workout-summary';
 import { editWorkout } from './workout-store';
 
 const removeWorkout = defineAction(
@@ -97,6 +99,9 @@ export async function finishWorkout(id: string, endAt?: Instant): Promise<'finis
 
 export async function finishAndShowSummary(id: string, endAt?: Instant): Promise<void> {
   const outcome = await finishWorkout(id, endAt);
-  if (outcome === 'finished') router.replace(`/session/summary?id=${id}`);
   if (outcome === 'discarded') goBack();
+  if (outcome !== 'finished') return;
+  // A workout that was resumed must not show its earlier summary while the new one loads.
+  queryClient.removeQueries({ queryKey: summaryKey(id) });
+  router.replace(`/session/summary?id=${id}`);
 }

@@ -11,9 +11,11 @@ import type { Routine } from '@/src/types/training';
 
 export type { LiftReview, WorkoutSummary };
 
+export const summaryKey = (id: string): string[] => ['workout-summary', id];
+
 export const useWorkoutSummary = (id: string): UseQueryResult<WorkoutSummary> =>
   useLocalQuery({
-    key: ['workout-summary', id],
+    key: summaryKey(id),
     reads: ['workouts', 'routines', 'exercises', 'settings'],
     load: ({ db }) => db.read((tx) => readWorkoutSummary(tx, id)),
   });
