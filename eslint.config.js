@@ -44,7 +44,7 @@ const packages = {
       '^(expo-(sqlite|secure-store|file-system|document-picker|image-picker|image-manipulator|sharing|clipboard|crypto|haptics|speech-recognition)|@notifee|@kingstinct|@react-native-ai|react-native-health-connect)(/|$)',
     message: 'Native modules sit behind an adapter in services/device.',
   },
-  react: { regex: '^(react|expo)', message: 'This layer is plain TypeScript.' },
+  react: { regex: '^(react|expo)', allowTypeImports: true, message: 'This layer is plain TypeScript.' },
   barrels: {
     regex: '^(lucide-react-native|date-fns)$',
     allowTypeImports: true,

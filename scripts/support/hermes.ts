@@ -17,8 +17,10 @@ const HERMES = join(ROOT, 'node_modules/hermes-engine-cli', PLATFORM_FOLDERS[pro
 const babel = require('@babel/core') as { transformSync(code: string, options: object): { code: string } };
 
 /** React Native has these, and libraries construct them on import. Using one fails, as it should. */
-const PRELUDE =
-  'var console = { log: print, warn: print, error: print }; function TextEncoder() {} function TextDecoder() {}';
+const PRELUDE = `
+  var console = { log: print, warn: print, error: print }; function TextEncoder() {} function TextDecoder() {}
+  // The app's newer Hermes has this built in.
+  Object.defineProperty(Array.prototype, 'at', { value: function (i) { return this[i < 0 ? this.length + i : i]; } });`;
 
 function bundle(contents: string): string {
   const { outputFiles } = buildSync({
