@@ -1,8 +1,8 @@
 import type { Tx } from '@/src/db/client';
 import type { LocalDate } from '@/src/types/core';
 import type { Targets } from '@/src/types/diary';
-import { FALLBACK_WEIGHT_KG, macrosFor } from '@/src/utils/nutrition/macros';
-import { initialMaintenance } from '@/src/utils/body/resting-energy';
+import { macrosFor } from '@/src/utils/nutrition/macros';
+import { ASSUMED_PROFILE, initialMaintenance } from '@/src/utils/body/resting-energy';
 import { roundTo } from '@/src/utils/units';
 import { readTrend } from '../body/weight-trend';
 import { readSettings } from '../settings/settings';
@@ -13,13 +13,21 @@ export interface TargetProposal {
   /** No targets are in force, so these come from the profile. */
   suggested: boolean;
   bodyweightKg: number;
+  /** Neither a weigh-in nor the profile gives a bodyweight. */
+  weightAssumed: boolean;
 }
 
 export async function proposeTargets(tx: Tx, today: LocalDate): Promise<TargetProposal> {
   const profile = await readSettings(tx);
   const current = await readTargets(tx, today);
   const trend = (await readTrend(tx, today, today)).at(-1);
-  const bodyweightKg = trend?.trendKg ?? profile.startWeightKg ?? FALLBACK_WEIGHT_KG;
+  const knownKg = trend?.trendKg ?? profile.startWeightKg;
+  const bodyweightKg = knownKg ?? ASSUMED_PROFILE.weightKg;
   const kcal = roundTo(initialMaintenance(profile, today, bodyweightKg).estimateKcal, -1);
-  return { targets: current ?? macrosFor(kcal, bodyweightKg), suggested: !current, bodyweightKg };
+  return {
+    targets: current ?? macrosFor(kcal, bodyweightKg),
+    suggested: !current,
+    bodyweightKg,
+    weightAssumed: knownKg === null,
+  };
 }

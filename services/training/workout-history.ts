@@ -44,7 +44,8 @@ export async function readOverviews(
     })
     .from(sessionExercises)
     .innerJoin(exercises, eq(exercises.id, sessionExercises.exerciseId))
-    .leftJoin(
+    // An exercise without a ticked set has no result, and is left out.
+    .innerJoin(
       liftResults,
       and(eq(liftResults.sessionId, sessionExercises.sessionId), eq(liftResults.exerciseId, exercises.id)),
     )
@@ -63,8 +64,8 @@ export async function readOverviews(
     return {
       ...workout,
       exercises: own.map((row) => row.exercise),
-      volumeKg: sumBy(own, (row) => row.volumeKg ?? 0),
-      workSets: sumBy(own, (row) => row.workSets ?? 0),
+      volumeKg: sumBy(own, (row) => row.volumeKg),
+      workSets: sumBy(own, (row) => row.workSets),
     };
   });
 }

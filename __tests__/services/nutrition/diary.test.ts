@@ -173,12 +173,17 @@ describe('targets', () => {
     expect(await Promise.all(['2023-12-31', YESTERDAY, TODAY].map(kcalOn))).toEqual([undefined, 2500, 2200]);
   });
 
+  test('a suggestion without any bodyweight says that it assumes one', async () => {
+    expect(await core.db.read((tx) => proposeTargets(tx, TODAY))).toMatchObject({ weightAssumed: true });
+  });
+
   test('the first suggestion is Mifflin-St Jeor × 1.5, with 2 g of protein per kg', async () => {
     await core.db.write((tx) =>
       writeSettings(tx, { sex: 'male', birthYear: 1994, heightCm: 180, startWeightKg: 80 }),
     );
     expect(await core.db.read((tx) => proposeTargets(tx, TODAY))).toMatchObject({
       suggested: true,
+      weightAssumed: false,
       targets: { kcal: 2670, protein: 160, fat: 74, carbs: 341 },
     });
   });

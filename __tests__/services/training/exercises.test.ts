@@ -79,6 +79,11 @@ test('a swap offers trained exercises for the same muscle first, and never the s
   expect(offered).not.toContain(BENCH);
 });
 
+test('a swap offers the same movement on other equipment before other untrained exercises', async () => {
+  const offered = await find({}, BENCH);
+  expect(offered.slice(0, 4)).toContain('bench-press-dumbbell');
+});
+
 test('tracking can change until a workout uses the exercise; its name always can', async () => {
   const id = await saveCustomExercise(core, { ...FACTS, tracking: 'time' });
   await saveCustomExercise(core, FACTS, id);

@@ -29,7 +29,7 @@ async function logged(...workouts: Workout[]) {
   return db;
 }
 
-test('an overview counts work sets once, also for an exercise done twice', async () => {
+test('an overview counts an exercise done twice once, and leaves out a skipped one', async () => {
   const db = await logged(
     on('2024-01-08', [
       aLift(PRESS.id, [aSet(60, 10, { type: 'warmup' }), aSet(100, 5)]),
@@ -38,7 +38,7 @@ test('an overview counts work sets once, also for an exercise done twice', async
     ]),
   );
   expect(await db.read((tx) => readOverviews(tx, { limit: 5 }))).toMatchObject([
-    { volumeKg: 1000, workSets: 2, exercises: [{ id: PRESS.id }, { id: BENCH }] },
+    { volumeKg: 1000, workSets: 2, exercises: [{ id: PRESS.id }] },
   ]);
 });
 

@@ -11,6 +11,7 @@ import { Sheet } from '@/components/ui/Sheet';
 import { TextButton } from '@/components/ui/TextButton';
 import { useAmount } from '@/hooks/nutrition/diary/use-amount';
 import { changeEntry, deleteEntries } from '@/hooks/nutrition/diary/use-diary';
+import { usePress } from '@/hooks/ui/use-press';
 import type { FoodEntry, Helping, Quantity } from '@/src/types/diary';
 import { basisOfEntry, quantityOf } from '@/src/utils/nutrition/helpings';
 
@@ -37,9 +38,10 @@ function WeighedEntry({
   const { t } = useTranslation();
   const amount = useAmount(basisOfEntry(entry), quantity);
   const changed = dirty || amount.dirty;
-  const save = async (): Promise<void> => {
+  // Enter and the button share one guard against saving twice.
+  const { press: save } = usePress(async () => {
     if (amount.helping && (!changed || (await onSave(amount.dirty ? amount.helping : {})))) onClose();
-  };
+  });
   return (
     <Sheet
       title={entry.name}

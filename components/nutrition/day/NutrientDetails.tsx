@@ -67,7 +67,7 @@ export function NutrientDetails({ date, week }: { date: LocalDate; week: FoodEnt
     </RowGroup>
   );
   const notes = [
-    t('diary.detail.averageOf', {
+    t(finished.length > 0 ? 'diary.detail.averageOf' : 'diary.detail.noAverage', {
       count: unique(finished.map((entry) => entry.date)).length,
       from: format.date(days[0]!, 'dayMonth'),
       to: format.date(days[6]!, 'dayMonth'),

@@ -57,7 +57,9 @@ export function TargetsForm({
       title={t('diary.targets.title')}
       footer={<Button title={t('common.save')} onPress={form.handleSubmit(save)} />}
     >
-      {proposal.suggested && <Notice text={t('diary.targets.suggested')} />}
+      {proposal.suggested && (
+        <Notice text={t(proposal.weightAssumed ? 'diary.targets.assumed' : 'diary.targets.suggested')} />
+      )}
       <Card className="gap-3">
         {MAIN_NUTRIENTS.map((key) => (
           <FormField

@@ -3,9 +3,6 @@ import { sumBy } from '../collections';
 
 export const KCAL_PER_GRAM = { protein: 4, carbs: 4, fat: 9 };
 
-/** Stands in while no bodyweight is known. */
-export const FALLBACK_WEIGHT_KG = 75;
-
 const PROTEIN_G_PER_KG = 2;
 const MAX_PROTEIN_SHARE = 0.4;
 const FAT_SHARE = 0.25;

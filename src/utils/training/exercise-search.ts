@@ -44,6 +44,9 @@ const STAPLES = new Set<string>(Object.values(STARTER_ROUTINES).flatMap((items) 
 
 const groupsOf = ({ primaryMuscles }: Exercise): MuscleGroup[] => muscleGroupsOf(primaryMuscles);
 
+/** "Bench Press" for "Bench Press (Barbell)". */
+const movementOf = ({ name }: Exercise): string => name.replace(/ \(.*$/, '');
+
 /** Without a query: the latest trained first, then the user's own, the common lifts, and the rest by name. */
 export function createExerciseSearch(
   { exercises, lastTrained }: ExerciseLibrary,
@@ -57,6 +60,7 @@ export function createExerciseSearch(
       exercise,
       name: exerciseName(exercise, locale),
       sameMuscle: Number(groupsOf(exercise).some((group) => replaced.includes(group))),
+      sameMovement: Number(replacing !== undefined && movementOf(exercise) === movementOf(replacing)),
       trainedAt: lastTrained[exercise.id] ?? 0,
       familiarity: exercise.source === 'custom' ? 2 : Number(STAPLES.has(exercise.id)),
     }))
@@ -64,6 +68,7 @@ export function createExerciseSearch(
       (a, b) =>
         b.sameMuscle - a.sameMuscle ||
         b.trainedAt - a.trainedAt ||
+        b.sameMovement - a.sameMovement ||
         b.familiarity - a.familiarity ||
         compare(a.name, b.name),
     );

@@ -4,6 +4,7 @@ export interface RepRange {
 }
 
 export const DEFAULT_REP_RANGE: RepRange = { min: 8, max: 12 };
+export const DEFAULT_TARGET_REPS = `${DEFAULT_REP_RANGE.min}-${DEFAULT_REP_RANGE.max}`;
 
 /** Reads "5", "8-12", "8–12", "8 to 12" or "8 bis 12"; null for anything else. */
 export function parseRepRange(text: string): RepRange | null {

@@ -1,11 +1,10 @@
 import type { Lift, RoutineItem, Workout, WorkoutSet } from '@/src/types/training';
 import { isMainSet } from './progression';
-
-const DEFAULT_REPS = '8-12';
+import { DEFAULT_TARGET_REPS } from './rep-range';
 
 function repRangeOf(sets: readonly WorkoutSet[]): string {
   const reps = sets.flatMap((set) => (set.reps ? [set.reps] : []));
-  if (reps.length === 0) return DEFAULT_REPS;
+  if (reps.length === 0) return DEFAULT_TARGET_REPS;
   const [fewest, most] = [Math.min(...reps), Math.max(...reps)];
   return fewest === most ? String(most) : `${fewest}-${most}`;
 }

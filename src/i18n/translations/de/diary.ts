@@ -149,6 +149,7 @@ export const diary: Translation<typeof english> = {
     more: 'Ballaststoffe, Zucker, Salz, Mikronährstoffe',
     averageOf_one: 'Der Schnitt umfasst {{count}} Tag mit Einträgen ({{from}} bis {{to}}).',
     averageOf_other: 'Der Schnitt umfasst {{count}} Tage mit Einträgen ({{from}} bis {{to}}).',
+    noAverage: 'Noch kein Schnitt für diese Woche ({{from}} bis {{to}}).',
     todayLeftOut: 'Heute zählt mit, sobald der Tag vorbei ist.',
     atLeast: '≥ heißt: Nicht alle Einträge geben diesen Nährstoff an.',
   },
@@ -183,8 +184,10 @@ export const diary: Translation<typeof english> = {
   },
   targets: {
     title: 'Ziele',
-    appliesFrom: 'Sie gelten ab heute. Frühere Tage behalten ihre Ziele.',
+    appliesFrom: 'Die Ziele gelten ab heute. Frühere Tage behalten ihre Ziele.',
     suggested: 'Vorschlag aus deinem Profil: Erhaltungsbedarf mit 2 g Eiweiß pro kg. Ändere ihn nach Bedarf.',
+    assumed:
+      'Grob geschätzt, weil dein Gewicht noch fehlt. Wiege dich für einen genaueren Vorschlag oder trage eigene Werte ein.',
     macroKcal: 'Diese Nährwerte ergeben {{kcal}} kcal.',
     mismatch: 'Diese Nährwerte ergeben {{kcal}} kcal, {{difference}} gegenüber dem Ziel.',
     fit: 'Nährwerte an Kalorien anpassen',

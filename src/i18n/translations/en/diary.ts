@@ -146,7 +146,8 @@ export const diary = {
     more: 'Fibre, sugar, salt and micronutrients',
     averageOf_one: 'The average covers {{count}} logged day from {{from}} to {{to}}.',
     averageOf_other: 'The average covers {{count}} logged days from {{from}} to {{to}}.',
-    todayLeftOut: 'Today joins it once it is over.',
+    noAverage: 'No average yet from {{from}} to {{to}}.',
+    todayLeftOut: 'Today counts once it is over.',
     atLeast: '≥ means that some entries do not state this nutrient.',
   },
   add: {
@@ -182,6 +183,8 @@ export const diary = {
     title: 'Targets',
     appliesFrom: 'They apply from today. Earlier days keep theirs.',
     suggested: 'Suggested from your profile: maintenance, with 2 g of protein per kg. Change it as you like.',
+    assumed:
+      'A rough guess, since your weight is not known yet. Weigh in first for a closer one, or enter your own.',
     macroKcal: 'These macros come to {{kcal}} kcal.',
     mismatch: 'These macros come to {{kcal}} kcal, {{difference}} against the target.',
     fit: 'Fit macros to calories',
