@@ -17,7 +17,7 @@ export const conditioningMovements = (): Movement[] => [
       ['power-snatch-barbell', 'barbell', 'Power Snatch (Barbell)', 'Standreißen (Langhantel)', 'Power Snatch'],
       ['hang-snatch-barbell', 'barbell', 'Hang Snatch (Barbell)', 'Reißen aus dem Hang (Langhantel)', 'Hang Snatch'],
       ['snatch-pull-barbell', 'barbell', 'Snatch Pull (Barbell)', 'Zug breit (Langhantel)', 'Snatch Pull'],
-      ['high-pull-barbell', 'barbell', 'High Pull (Barbell)', 'Hoher Zug (Langhantel)', 'Deadlift High Pull', 'Sumo Deadlift High Pull (Barbell)'],
+      ['high-pull-barbell', 'barbell', 'High Pull (Barbell)', 'Hoher Zug (Langhantel)', 'Deadlift High Pull', 'Deadlift High Pull (Barbell)', 'Sumo Deadlift High Pull (Barbell)'],
     ],
   },
   {

@@ -50,8 +50,8 @@ export const coreMovements = (): Movement[] => [
     secondary: ['rectus_abdominis'],
     variants: [
       ['side-plank', 'hold', 'Side Plank', 'Seitstütz'],
-      ['russian-twist', 'bodyweight', 'Russian Twist', 'Russian Twist'],
-      ['bicycle-crunch', 'bodyweight', 'Bicycle Crunch', 'Fahrrad-Crunch', 'Cross Body Crunch'],
+      ['russian-twist', 'bodyweight', 'Russian Twist', 'Russian Twist', 'Russian Twist (Bodyweight)'],
+      ['bicycle-crunch', 'bodyweight', 'Bicycle Crunch', 'Fahrrad-Crunch', 'Cross Body Crunch', 'Bicycle Crunch Raised Legs'],
       ['oblique-crunch', 'bodyweight', 'Oblique Crunch', 'Seitlicher Crunch'],
       ['heel-tap', 'bodyweight', 'Heel Tap', 'Fersentippen'],
       ['side-bend-dumbbell', 'dumbbell', 'Side Bend (Dumbbell)', 'Seitbeugen (Kurzhantel)', 'Side Bend'],

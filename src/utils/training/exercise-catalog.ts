@@ -9,7 +9,7 @@ import type { CatalogExercise, Setup } from '@/src/types/exercise-catalog';
 import type { Equipment, Tracking } from '@/src/types/training';
 
 /** A fingerprint of the data. A test fails, and names the new one, when the data changes. */
-export const CATALOG_VERSION = 'aa622140';
+export const CATALOG_VERSION = '791b18eb';
 
 const SETUPS: Record<Setup, [Equipment, Tracking, liftsWholeBody?: true]> = {
   barbell: ['barbell', 'weight'],
