@@ -11,7 +11,7 @@ import { matchNames } from '@/src/utils/transfer/import/match-names';
 import { flagsOf, isTickedByDefault, reviewItems } from '@/src/utils/transfer/import/review';
 import { MEGABYTE } from '@/src/utils/transfer/read-json';
 import { testCore } from '../../../support/core';
-import { importText, openText, sample } from '../../../support/imports';
+import { draftOf, importText, openText, sample } from '../../../support/imports';
 import { aRoutine, BENCH } from '../../../support/training';
 
 const junk = fc.oneof(
@@ -89,10 +89,10 @@ test('the first workout after an import is prefilled from its latest sets', asyn
     core,
     [
       'date,exercise,kg,reps',
-      '2024-03-11,Bench Press,82.5,6',
-      '2024-03-11,Bench Press,80,7',
-      '2024-03-11,Bench Press,77.5,8',
-      '2024-03-04,Bench Press,70,5',
+      '2024-01-08,Bench Press,82.5,6',
+      '2024-01-08,Bench Press,80,7',
+      '2024-01-08,Bench Press,77.5,8',
+      '2024-01-01,Bench Press,70,5',
     ].join('\n'),
   );
   const routine = aRoutine([BENCH]);
@@ -104,4 +104,9 @@ test('the first workout after an import is prefilled from its latest sets', asyn
     { weightKg: 80, reps: 7, done: false },
     { weightKg: 77.5, reps: 8, done: false },
   ]);
+});
+
+test('full-width letters and digits are read as plain ones', async () => {
+  const { items } = await draftOf('date,exercise,ｋｇ,reps\n2024-03-04,Squat,８２.５,５');
+  expect(items).toMatchObject([{ lifts: [{ sets: [{ weightKg: 82.5, reps: 5 }] }] }]);
 });

@@ -25,7 +25,7 @@ export const imports = {
   columns: {
     title: 'Columns',
     unknown: 'The header of this file is not a known one, so its columns have to be pointed out.',
-    hint: 'A date is needed. For weigh-ins, choose a weight and no exercise.',
+    hint: 'For sets, choose the date, exercise, weight and reps. For weigh-ins, only the date and weight.',
     none: 'Not in the file',
     numbered: 'Column {{number}}',
     continue: 'Preview',
@@ -135,7 +135,7 @@ export const imports = {
     allMatched: 'All are matched',
     unmatched_one: '{{count}} becomes a custom exercise',
     unmatched_other: '{{count, number}} become custom exercises',
-    hint: 'Tap a name to choose its exercise. Your choice is remembered for later imports.',
+    hint: 'Tap a name to choose its exercise, or × to keep it as a custom one. Your choice is remembered for later imports.',
     custom: 'New custom exercise',
     makeCustom: 'Import {{name}} as a custom exercise',
   },

@@ -27,6 +27,14 @@ const TIME =
 const EITHER_ORDER = /^(\d{1,2})[/-](\d{1,2})[/-]\d{2}/;
 const LONGEST_DATE = 60;
 const NOON_SEC = 12 * 3600;
+const SERIAL_DAY = /^\d{5}([.,]\d+)?$/;
+const SERIAL_OF_1970 = 25_569;
+
+/** A spreadsheet saves a date cell that lost its format as the days since 1900, with the time as a fraction. */
+function serialAsText(serial: string): string {
+  const seconds = Math.round(((Number(serial.replace(',', '.')) - SERIAL_OF_1970) * DAY_MS) / 1000);
+  return new Date(seconds * 1000).toISOString().slice(0, /\D/.test(serial) ? 19 : 10);
+}
 
 /** Year, month and day as written; null where the text has another shape. */
 function dayParts(text: string, order: DayOrder): string[] | null {
@@ -99,6 +107,7 @@ function inZone(moment: Moment, zone: string): Moment {
 /** Built from its parts and checked against the calendar, so that nothing rolls over. Null when invalid. */
 export function readMoment(text: string, order: DayOrder = 'dayFirst'): Moment | null {
   if (text.length > LONGEST_DATE) return null;
+  if (SERIAL_DAY.test(text)) return readMoment(serialAsText(text));
   const time = TIME.exec(text);
   const parts = dayParts(time ? text.slice(0, time.index) : text, order);
   const date = parts?.map((part) => part.padStart(2, '0')).join('-') ?? '';

@@ -5,10 +5,10 @@ export const plainWords = (text: string): string =>
   text
     .replace(/([a-z])([A-Z][a-z])/g, '$1 $2')
     .toLowerCase()
-    .normalize('NFD')
+    .normalize('NFKD')
     .replace(/[\u0300-\u036f\ufeff]/g, '')
     .replace(/#/g, ' number ')
-    .replace(/[\s!-/:-@[-`{-~’（）]+/g, ' ')
+    .replace(/[\s!-/:-@[-`{-~’]+/g, ' ')
     .trim();
 
 /** Looks a text up among each meaning's spellings, which are separated by commas. */
