@@ -8,6 +8,7 @@ import type { PickedFile } from '@/src/types/streams';
 import type { UsageEndpoint } from '@/src/types/usage';
 import { cryptography } from './device/cryptography';
 import { files } from './device/files';
+import { health } from './device/health';
 import { randomId } from './device/ids';
 import { images } from './device/images';
 import { notifications } from './device/notifications';
@@ -22,8 +23,9 @@ import { createUsageEndpoint } from './remote/usage';
 import { installExerciseCatalog } from './training/exercise-catalog';
 import type { BackupHost } from './transfer/backup/host';
 import { sweepPhotos } from './transfer/backup/photo-sweep';
+import type { HealthHost } from './transfer/health/sync';
 
-export interface Runtime extends BackupHost {
+export interface Runtime extends BackupHost, HealthHost {
   notifications: Notifications;
   images: Images;
   /** One client serves the whole app, since it counts the requests. */
@@ -52,6 +54,7 @@ export async function startRuntime(): Promise<Runtime> {
       notifications,
       files,
       images,
+      health,
       products: createOpenFoodFacts({ ...OPEN_FOOD_FACTS, clock }),
       usage: createUsageEndpoint(USAGE_URL),
       cryptography,

@@ -1,11 +1,14 @@
+import { router } from 'expo-router';
 import HeartPulse from 'lucide-react-native/icons/heart-pulse';
 import Plus from 'lucide-react-native/icons/plus';
+import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ReadingList } from '@/components/body/ReadingList';
 import { VitalSheet } from '@/components/body/VitalSheet';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
+import { IconButton } from '@/components/ui/IconButton';
 import { Screen } from '@/components/ui/Screen';
 import { Segments } from '@/components/ui/Segments';
 import { Text } from '@/components/ui/Text';
@@ -19,6 +22,14 @@ export default function VitalsScreen(): ReactElement {
     <Screen
       title={t('body.vitals.title')}
       scroll={false}
+      actions={
+        <IconButton
+          icon={RefreshCw}
+          label={t('health.title')}
+          tone="onHeader"
+          onPress={() => router.navigate('/settings/health')}
+        />
+      }
       footer={<Button title={t(`body.vitals.add.${kind}`)} icon={Plus} onPress={() => setOpen({})} />}
     >
       <ReadingList

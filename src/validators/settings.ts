@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { KEYED_PROVIDERS } from '@/src/types/capture';
+import { HEALTH_RECORD_KINDS } from '@/src/types/health';
 import type { BarAndPlates } from '@/src/types/training';
 
 const unknownNumber = z.number().nullable().catch(null);
@@ -35,6 +36,11 @@ export const settingsSchema = z.object({
   supplementReminders: z.boolean().catch(false),
   healthRead: z.boolean().catch(false),
   healthWrite: z.boolean().catch(false),
+  /** Recent records in the health store, so that one deleted here can be deleted there. */
+  healthWritten: z
+    .array(z.object({ id: z.string(), kind: z.enum(HEALTH_RECORD_KINDS), date: z.string() }))
+    .catch([]),
+  healthVersion: z.number().catch(0),
   aiEnabled: z.boolean().catch(false),
   aiProvider: z.enum(['none', 'ondevice', 'keyed']).catch('none'),
   /** Set only while this database has a key in the keychain. */
