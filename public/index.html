@@ -24,7 +24,9 @@
         margin: 0 auto;
       }
       /* Tailwind's reset would make these too faint. */
-      ::placeholder {
+      ::placeholder,
+      input:placeholder-shown,
+      textarea:placeholder-shown {
         color: rgb(var(--muted)) !important;
       }
       /* The animations of components/ui/Motion.web.tsx. */

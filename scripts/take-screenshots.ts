@@ -7,6 +7,7 @@ const openTab = (page: Page, name: string): Promise<void> => page.getByRole('tab
 
 async function shoot(page: Page, name: string): Promise<void> {
   await page.waitForTimeout(1000);
+  await page.getByRole('progressbar', { name: 'Loading' }).first().waitFor({ state: 'hidden' });
   await page.screenshot({ path: `docs/images/${name}.png` });
 }
 

@@ -3,6 +3,7 @@ import Archive from 'lucide-react-native/icons/archive';
 import Download from 'lucide-react-native/icons/download';
 import FileInput from 'lucide-react-native/icons/file-input';
 import FileOutput from 'lucide-react-native/icons/file-output';
+import HeartPulse from 'lucide-react-native/icons/heart-pulse';
 import Info from 'lucide-react-native/icons/info';
 import Link from 'lucide-react-native/icons/link';
 import Pill from 'lucide-react-native/icons/pill';
@@ -52,6 +53,7 @@ export default function SettingsTab(): ReactElement {
           { to: '/transfer/import', icon: FileInput, title: t('imports.title') },
           { to: '/transfer/export', icon: FileOutput, title: t('imports.export.title') },
           { to: '/transfer/receive', icon: Link, title: t('sharing.receive.title') },
+          { to: '/settings/health', icon: HeartPulse, title: t('health.title') },
           { to: '/settings/catalogs', icon: Download, title: t('catalogs.title') },
         ]}
       />

@@ -11,7 +11,7 @@ import { useFormat } from '@/hooks/ui/use-format';
 import type { Maintenance, TdeeState } from '@/src/types/body';
 import type { TimeRange } from '@/src/types/core';
 import { DAYS_TO_ESTIMATE, likelySpread } from '@/src/utils/body/maintenance-filter';
-import { DetailCard } from './DetailCard';
+import { DetailCard } from '@/components/ui/DetailCard';
 
 const bandOf = (state: TdeeState): { low: number; high: number } => ({
   low: state.estimateKcal - likelySpread(state),

@@ -7,7 +7,7 @@ import { useSiteSummaries } from '@/hooks/body/use-readings';
 import { useFormat } from '@/hooks/ui/use-format';
 import type { TimeRange } from '@/src/types/core';
 import type { SiteSummary } from '@/src/types/readings';
-import { DetailCard } from './DetailCard';
+import { DetailCard } from '@/components/ui/DetailCard';
 import { FigureLine } from './FigureLine';
 
 const MAX_LINES = 4;

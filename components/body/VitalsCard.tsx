@@ -5,7 +5,7 @@ import { Text } from '@/components/ui/Text';
 import { useMetricText } from '@/hooks/body/use-metric-text';
 import { useVitalSummaries } from '@/hooks/body/use-readings';
 import type { TimeRange } from '@/src/types/core';
-import { DetailCard } from './DetailCard';
+import { DetailCard } from '@/components/ui/DetailCard';
 import { FigureLine } from './FigureLine';
 
 export function VitalsCard({ range }: { range: TimeRange }): ReactElement {

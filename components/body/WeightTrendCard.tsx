@@ -9,7 +9,7 @@ import { useWeightHistory } from '@/hooks/body/use-weigh-ins';
 import { useFormat } from '@/hooks/ui/use-format';
 import type { WeightHistory } from '@/src/types/body';
 import type { TimeRange } from '@/src/types/core';
-import { DetailCard } from './DetailCard';
+import { DetailCard } from '@/components/ui/DetailCard';
 import { TrendChart } from './TrendChart';
 
 export function WeightTrend({ history: { trend, pace, points } }: { history: WeightHistory }): ReactElement {

@@ -4,7 +4,7 @@ import type { RoutineDraft } from '@/src/types/routines';
 import type { Exercise, RoutineItem } from '@/src/types/training';
 import { insertAt } from '@/src/utils/collections';
 import { countsReps } from '@/src/utils/training/exercise-rules';
-import { DEFAULT_REP_RANGE } from '@/src/utils/training/rep-range';
+import { DEFAULT_TARGET_REPS } from '@/src/utils/training/rep-range';
 import { tidySupersets } from '@/src/utils/training/supersets';
 import { routineSchema, type RoutineForm, type RoutineItemForm } from '@/src/validators/routine';
 
@@ -20,7 +20,7 @@ interface RoutineEditing {
 export const newItem = (exercise: Exercise): RoutineItemForm => ({
   exerciseId: exercise.id,
   targetSets: exercise.tracking === 'distance' ? '1' : '3',
-  targetReps: countsReps(exercise) ? `${DEFAULT_REP_RANGE.min}-${DEFAULT_REP_RANGE.max}` : '',
+  targetReps: countsReps(exercise) ? DEFAULT_TARGET_REPS : '',
   restSec: '',
   supersetGroup: null,
   note: '',

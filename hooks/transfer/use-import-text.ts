@@ -31,7 +31,12 @@ export function useImportText(item: DraftItem): ImportText {
         ? `${format.number(item.value, 1)} cm`
         : `${format.number(item.value / CM_PER_INCH, 1)} in`;
     const content = item.site === 'weight' ? format.weight(item.value, units) : girth;
-    return { title: t(`imports.sites.${item.site}`), when, content, remarks: [] };
+    return {
+      title: t(item.site === 'weight' ? 'bodyweight.weight' : `body.measurements.sites.${item.site}`),
+      when,
+      content,
+      remarks: [],
+    };
   }
   const remarks = [
     ...item.lifts.flatMap(({ name, sets }) =>

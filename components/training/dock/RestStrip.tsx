@@ -15,9 +15,12 @@ import { currentTime, useClockValue } from '@/hooks/ui/use-now';
 import { giveFeedback } from '@/hooks/ui/use-press';
 import type { Instant } from '@/src/types/core';
 import { formatClock } from '@/src/utils/format';
+import { MINUTE_MS } from '@/src/utils/local-day';
 import { shiftRest, skipRest } from '@/src/utils/training/workout-edits';
 
 const NUDGE_SEC = 15;
+/** How long a rest that is over stays on show. */
+const LINGER_MS = 5 * MINUTE_MS;
 
 const RestControls = memo(function RestControls({ editor }: { editor: WorkoutEditor }): ReactElement {
   const { t } = useTranslation();
@@ -80,11 +83,16 @@ export const RestStrip = memo(function RestStrip({
   editor,
   startedAt,
   endsAt,
-}: RestStripProps): ReactElement {
+}: RestStripProps): ReactElement | null {
   const { t } = useTranslation();
   const [open, setOpen] = useState(false);
   const left = useSecondsLeft(endsAt);
   const fixable = useRestAlertState((state) => state === 'denied' || state === 'late');
+  const longOver = useClockValue(
+    useCallback((now) => now > endsAt + LINGER_MS, [endsAt]),
+    MINUTE_MS,
+  );
+  if (longOver) return null;
   const status = left > 0 ? t('workout.rest.resting') : t('workout.rest.over');
   const tone = left > 0 ? 'body' : 'success';
   const bar = (

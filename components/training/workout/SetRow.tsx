@@ -4,7 +4,6 @@ import Equal from 'lucide-react-native/icons/equal';
 import { memo, useEffect, useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { tints } from '@/components/ui/Chip';
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { Tick } from '@/components/ui/Tick';
@@ -49,7 +48,7 @@ function EffortChip({ set, text }: { set: WorkoutSet; text: TrainingText }): Rea
   if (reserve === null) return null;
   const hue = reserve <= 1 ? 'danger' : reserve <= 3 ? 'success' : 'secondary';
   return (
-    <View className={`rounded-md px-1 py-0.5 ${tints[hue]}`}>
+    <View className="rounded-md bg-page px-1 py-0.5">
       <Text variant="captionStrong" tone={hue} {...SCALE}>
         {text.effort(set)}
       </Text>
@@ -117,7 +116,7 @@ const Cells = memo(function Cells(props: CellsProps): ReactElement {
         className={`${columns.mark} items-center justify-center`}
       >
         <View
-          className={`h-[28px] w-[28px] items-center justify-center rounded-lg ${set.type === 'warmup' ? 'border border-dashed border-accent-text' : hue ? tints[hue] : 'bg-page'}`}
+          className={`h-[28px] w-[28px] items-center justify-center rounded-lg ${set.type === 'warmup' ? 'border border-dashed border-accent-text' : 'bg-page'}`}
         >
           <Text variant="smallStrong" tone={hue ?? 'body'} {...SCALE}>
             {text.setMark(set.type, number)}
