@@ -53,18 +53,16 @@ test('a food eaten lately comes first, and only once', async () => {
   const skim = await read(core, 'usda:01085');
   await core.db.write(async (tx) => {
     await keepFood(tx, skim);
-    await tx
-      .insert(foodEntries)
-      .values({
-        id: 'entry',
-        date: '2024-01-09',
-        meal: 'lunch',
-        foodId: skim.id,
-        name: skim.name,
-        micros: {},
-        origin: 'manual',
-        createdAt: 0,
-      });
+    await tx.insert(foodEntries).values({
+      id: 'entry',
+      date: '2024-01-09',
+      meal: 'lunch',
+      foodId: skim.id,
+      name: skim.name,
+      micros: {},
+      origin: 'manual',
+      createdAt: 0,
+    });
   });
   const found = await names(core, 'milk');
   expect(found.lastIndexOf(skim.name)).toBe(0);

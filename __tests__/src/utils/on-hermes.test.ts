@@ -64,18 +64,16 @@ const calls = [
   ['setSequence', lifts],
   ['bestsOf', lifts[0].sets, exercise, null],
   ['recoveryAt', TEST_NOW + 24 * HOUR_MS, [aWorkout(lifts)], { [exercise.id]: exercise }, 360],
-  ...people
-    .slice(0, 10)
-    .map(({ weight, kcal }) => [
-      'maintenance',
-      {
-        profile: { sex: 'male', birthYear: 1990, heightCm: 180, startWeightKg: null },
-        firstDay: '2024-01-01',
-        weights: dated(weight, 'weightKg'),
-        totals: dated(kcal, 'value'),
-      },
-      '2024-04-30',
-    ]),
+  ...people.slice(0, 10).map(({ weight, kcal }) => [
+    'maintenance',
+    {
+      profile: { sex: 'male', birthYear: 1990, heightCm: 180, startWeightKg: null },
+      firstDay: '2024-01-01',
+      weights: dated(weight, 'weightKg'),
+      totals: dated(kcal, 'value'),
+    },
+    '2024-04-30',
+  ]),
 ];
 
 // The Hermes VM on npm is built for x86-64 only.
