@@ -58,7 +58,8 @@ export class Cells {
   number(text: string, isWhole = false): Amount {
     if (text === '') return null;
     if (PLAIN_WHOLE.test(text)) return Number(text);
-    const [decimal, grouped] = numberReadings(text.normalize('NFKC'));
+    // Normalising is slow on Hermes, and only full-width digits need it.
+    const [decimal, grouped] = numberReadings(/[^ -~]/.test(text) ? text.normalize('NFKC') : text);
     if (decimal === undefined) return NO_VALUE.test(text) ? null : NaN;
     if (grouped === undefined) return decimal;
     if (isWhole) return Number.isInteger(decimal) ? decimal : grouped;
